@@ -1,0 +1,9 @@
+export const PhaseKind = { FOCUS: 'Focus', SHORT_BREAK: 'ShortBreak', LONG_BREAK: 'LongBreak' };
+export const PhaseOutcome = { COMPLETED: 'Completed', SKIPPED: 'Skipped', CUT: 'Cut' };
+export const HabitResult = { DONE: 'Done', SKIPPED: 'Skipped', NONE: 'None' };
+export const RunState = { RUNNING: 'Running', PAUSED: 'Paused', DONE: 'Done' };
+
+/** The two prompts of a short break: choose its habit, then answer "Done?". */
+export const BreakPrompt = { CHOOSE: 'Choose', ANSWER: 'Answer' };
+
+export const SESSIONS_PER_CYCLE = 4;
