@@ -68,7 +68,7 @@ function createComponentZone(directory) {
   return {
     target: `components/${directory}`,
     from: 'components',
-    except: [directory, 'ui', 'shared'],
+    except: [...new Set([directory, 'ui', 'shared'])],
     message: 'Move a component that several features use to components/shared.',
   };
 }
