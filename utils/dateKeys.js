@@ -33,7 +33,11 @@ export function addDays(dateKey, dayCount) {
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(dateKey) {
-  return (toDayNumber(dateKey) + EPOCH_WEEKDAY) % 7;
+  return toWeekday(toDayNumber(dateKey));
+}
+
+export function toWeekday(dayNumber) {
+  return (dayNumber + EPOCH_WEEKDAY) % 7;
 }
 
 export function isDateKey(value) {
