@@ -1,0 +1,159 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, sizes, spacing } from '../../design';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+// BottomSheet takes component types, and a new type would remount its subtree. The footer content
+// therefore arrives through a context.
+const FooterContext = createContext(null);
+
+function SheetFooter(footerProps) {
+  return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
+function SheetBackdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close"
+      accessibilityHint="Closes the sheet"
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  const { colors } = useTheme();
+
+  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleBar, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
+function useAndroidBackButton(onPress) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}
+
+function SheetContent({ title, label = title, detail, footer, onClose, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [hostWidth, setHostWidth] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.md;
+  useAndroidBackButton(onClose);
+
+  const footerElement = footer && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { backgroundColor: colors.card, paddingBottom: bottomPadding }]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      onLayout={(event) => setHostWidth(event.nativeEvent.layout.width)}
+      style={StyleSheet.absoluteFill}
+    >
+      <FooterContext value={footerElement}>
+        <BottomSheet
+          // The default, true, hides the sheet's children from VoiceOver.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + sizes.button + spacing.lg}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={SheetFooter}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(hostWidth - sizes.maxContentWidth, 0) / 2 }}
+        >
+          <BottomSheetScrollView>
+            <View
+              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            >
+              {Boolean(title) && (
+                <View style={styles.header}>
+                  <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  {Boolean(detail) && (
+                    <Text variant="label" tone="secondary">
+                      {detail}
+                    </Text>
+                  )}
+                </View>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
+    </View>
+  );
+}
+
+/**
+ * Open while mounted, above the tab bar but below native modals. It is as tall as its content, up
+ * to the space that a Snackbar needs; then children scroll above footer. onClose must unmount it.
+ * label names a sheet that has no title.
+ */
+export function Sheet(props) {
+  return (
+    <Overlay isModal>
+      <SheetContent {...props} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: 10 },
+  handleBar: { width: 40, height: 4, borderRadius: radii.pill },
+  content: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.md },
+});

@@ -1,0 +1,14 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export const radii = { tile: 14, input: 16, button: 18, card: 20, sheet: 28, pill: 999 };
+
+export const sizes = {
+  screenPadding: 20,
+  maxContentWidth: 600,
+  touchTarget: 44,
+  button: 56,
+  row: 54,
+  tabBar: 58,
+};
+
+export const durationsMs = { fast: 150, normal: 200, slow: 250 };
