@@ -1,0 +1,75 @@
+import { ChartUnit, StatsRange } from '../../constants/stats';
+import { toMonthKey } from '../../utils/dateKeys';
+import { formatCount, formatDate, formatNumber } from '../../utils/format';
+
+const RANGE_TITLES = {
+  [StatsRange.WEEK]: 'Last 7 days',
+  [StatsRange.MONTH]: 'Last 30 days',
+  [StatsRange.ALL]: 'All time',
+};
+
+const AXIS_PATTERNS = {
+  [ChartUnit.DAY]: 'D MMM',
+  [ChartUnit.WEEK]: 'D MMM',
+  [ChartUnit.MONTH]: 'MMM ’YY',
+  [ChartUnit.YEAR]: 'YYYY',
+};
+
+export function formatRange(range) {
+  return RANGE_TITLES[range];
+}
+
+/** Formats as "5 – 11 January" or "13 Dec – 11 Jan", with years unless period is in the last year. */
+export function formatPeriod({ startKey, endKey }, todayKey) {
+  const lastYearKey = `${Number(todayKey.slice(0, 4)) - 1}${todayKey.slice(4)}`;
+  const yearPattern = startKey > lastYearKey && endKey <= todayKey ? '' : ' YYYY';
+  if (startKey === endKey) {
+    return formatDate(endKey, `D MMMM${yearPattern}`);
+  }
+  if (toMonthKey(startKey) === toMonthKey(endKey)) {
+    return `${formatDate(startKey, 'D')} – ${formatDate(endKey, `D MMMM${yearPattern}`)}`;
+  }
+  const pattern = `D MMM${yearPattern}`;
+  return `${formatDate(startKey, pattern)} – ${formatDate(endKey, pattern)}`;
+}
+
+export function formatChartTitle(unit) {
+  return `Completions per ${unit}`;
+}
+
+export function formatBarPeriod(bar, unit, todayKey) {
+  if (unit === ChartUnit.WEEK) {
+    return formatPeriod(bar, todayKey);
+  }
+  const patterns = {
+    [ChartUnit.DAY]: 'ddd D MMM',
+    [ChartUnit.MONTH]: 'MMMM YYYY',
+    [ChartUnit.YEAR]: 'YYYY',
+  };
+  return formatDate(bar.startKey, patterns[unit]);
+}
+
+export function isWeekdayChart({ unit, bars }) {
+  return unit === ChartUnit.DAY && bars.length <= 7;
+}
+
+export function formatAxisLabel(bar, chart) {
+  return isWeekdayChart(chart)
+    ? formatDate(bar.startKey, 'dd')[0]
+    : formatDate(bar.startKey, AXIS_PATTERNS[chart.unit]);
+}
+
+/** Formats with one decimal below 100, and as a whole number otherwise. */
+export function formatAverage(average) {
+  return formatNumber(average < 100 ? Math.round(average * 10) / 10 : Math.round(average));
+}
+
+/** Returns the text alternative of a chart. */
+export function describeChart({ unit, bars }, todayKey) {
+  const barDescriptions = bars
+    .filter((bar) => bar.count > 0)
+    .map(
+      (bar) => `${formatBarPeriod(bar, unit, todayKey)}: ${formatCount(bar.count, 'completion')}`,
+    );
+  return `${formatChartTitle(unit)}. ${barDescriptions.join('. ') || 'None'}.`;
+}
