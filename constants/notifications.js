@@ -8,3 +8,6 @@ export const Repeat = { DAILY: 'daily', WEEKLY: 'weekly' };
 export const NotificationAction = { OPEN: 'open', DONE: 'done' };
 
 export const Haptic = { PHASE_CHANGE: 'phaseChange', SUCCESS: 'success', SELECTION: 'selection' };
+
+/** data.topic of a notification: what it is about, and therefore which screen it opens. */
+export const NotificationTopic = { DAY: 'day', HABIT: 'habit', TEST: 'test' };

@@ -7,3 +7,15 @@ export const RunState = { RUNNING: 'Running', PAUSED: 'Paused', DONE: 'Done' };
 export const BreakPrompt = { CHOOSE: 'Choose', ANSWER: 'Answer' };
 
 export const SESSIONS_PER_CYCLE = 4;
+
+/** DONE_EARLY is a finished day in which another focus still fits. */
+export const DayStatus = {
+  BEFORE_WINDOW: 'BeforeWindow',
+  IDLE: 'Idle',
+  ACTIVE: 'Active',
+  DONE_EARLY: 'DoneEarly',
+  DONE: 'Done',
+  AFTER_WINDOW: 'AfterWindow',
+};
+
+export const UndoKind = { SKIP: 'Skip', ARCHIVE: 'Archive' };

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { addDays, getWeekday, toDateKey } from './dateKeys';
 
 // A time of day is a local wall-clock time, "HH:mm".
 
@@ -10,4 +11,13 @@ export function toMinutesOfDay(timeOfDay) {
 /** Returns the instant at which timeOfDay occurs on dateKey in the device's current time zone. */
 export function toLocalTimeMs(dateKey, timeOfDay) {
   return moment(`${dateKey}T${timeOfDay}`).valueOf();
+}
+
+/** Returns the first instant after nowMs at which timeOfDay occurs on one of weekdays. */
+export function getNextOccurrenceMs(timeOfDay, weekdays, nowMs) {
+  let date = toDateKey(nowMs);
+  while (!weekdays.includes(getWeekday(date)) || toLocalTimeMs(date, timeOfDay) <= nowMs) {
+    date = addDays(date, 1);
+  }
+  return toLocalTimeMs(date, timeOfDay);
 }

@@ -1,0 +1,47 @@
+import { LaunchStatus } from '../constants/launch';
+import { DEFAULT_SETTINGS } from '../constants/settings';
+import { toDateKey } from '../utils/dateKeys';
+
+/** The state that derives from storage. A restore or "Delete all data" resets all of it. */
+export const EMPTY_DATA_STATE = {
+  settings: DEFAULT_SETTINGS,
+  habits: [],
+  timer: null,
+  /** The loaded days by date key. */
+  days: {},
+  /** Covers only the loaded days until areSummariesLoaded. */
+  summaries: {},
+  areSummariesLoaded: false,
+  launchProblems: [],
+  /** The storage problems of each loaded date, by date key. */
+  dayProblems: {},
+  summaryProblems: [],
+  /** The latest undoable action: { kind, expiresAtMs, ... }. */
+  undo: null,
+};
+
+export function readDevicePreferences({ clock, deviceSettings }) {
+  return {
+    ...deviceSettings.getPreferences(),
+    // A change of time zone replaces this object, so that displayed and planned times follow.
+    utcOffsetMinutes: new Date(clock.getNowMs()).getTimezoneOffset(),
+  };
+}
+
+export function createInitialState(services) {
+  return {
+    ...EMPTY_DATA_STATE,
+    launchStatus: LaunchStatus.LOADING,
+    /** Increments whenever the stored data is loaded anew, which invalidates reads in flight. */
+    dataVersion: 0,
+    hasSaveFailed: false,
+    todayKey: toDateKey(services.clock.getNowMs()),
+    devicePreferences: readDevicePreferences(services),
+    isAppActive: services.appLifecycle.isActive(),
+    /** null until it has been read. */
+    permission: null,
+    testAlertAtMs: null,
+    /** The topic of a tapped notification whose screen has not been opened yet. */
+    openedTopic: null,
+  };
+}
