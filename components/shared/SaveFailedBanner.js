@@ -1,0 +1,22 @@
+import { useActions, useAppStore } from '../../context/StoreContext';
+import { Banner } from '../ui';
+
+/** Renders nothing unless the latest write to storage failed. */
+export function SaveFailedBanner() {
+  const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
+  const { retrySave } = useActions();
+
+  if (!hasSaveFailed) {
+    return null;
+  }
+
+  return (
+    <Banner
+      tone="danger"
+      title="Changes not saved yet"
+      message="Your phone may be full. Keep Interlude open and free some space."
+      actionLabel="Retry"
+      onAction={retrySave}
+    />
+  );
+}
