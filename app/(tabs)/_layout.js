@@ -1,0 +1,51 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text } from '../../components/ui';
+import { fontFamilies, sizes, spacing } from '../../design';
+
+function createTabOptions(title, icon) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarButtonTestID: `${title} tab`,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={24} tone={focused ? 'primary' : 'muted'} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="tab"
+        tone={focused ? 'primary' : 'muted'}
+        numberOfLines={1}
+        style={focused && styles.focusedLabel}
+      >
+        {title}
+      </Text>
+    ),
+  };
+}
+
+export default function TabsLayout() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.tabBar, { height: sizes.tabBar + insets.bottom }],
+      }}
+    >
+      <Tabs.Screen name="index" options={createTabOptions('Today', 'timer')} />
+      <Tabs.Screen name="habits" options={createTabOptions('Habits', 'sprout')} />
+      <Tabs.Screen name="stats" options={createTabOptions('Stats', 'chart')} />
+      <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { paddingTop: spacing.xxs, elevation: 0 },
+  focusedLabel: { fontFamily: fontFamilies.bold },
+});
