@@ -19,3 +19,7 @@ export function updatePhase(state, date, phaseId, changes) {
     phases: updateRecord(state.days[date].phases, phaseId, changes),
   });
 }
+
+export function hasRecords({ runs, manualCompletions }) {
+  return runs.length > 0 || manualCompletions.length > 0;
+}

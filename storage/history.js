@@ -1,3 +1,4 @@
+import { hasRecords } from '../domain/days';
 import { getDailySummary, updateDailySummary } from '../domain/stats/dailySummaries';
 import { isDateKey, padTwoDigits, toMonthKey } from '../utils/dateKeys';
 import { mapInBatches } from './batches';
@@ -97,10 +98,6 @@ export async function readSummaries(partitions) {
     }
   });
   return { summaries, problems };
-}
-
-function hasRecords({ runs, manualCompletions }) {
-  return runs.length > 0 || manualCompletions.length > 0;
 }
 
 /** Returns { days, problems } for every date that has records, in date order. */

@@ -68,17 +68,34 @@ export function closeAbandonedRecords(day, timer) {
   return { ...day, runs, phases };
 }
 
-function canContinue(run, lastPhase) {
+/** Returns whether the timer's rules can continue run, whose phases are given, from timer. */
+function isTimerConsistent(timer, run, phases) {
+  const lastPhase = phases.at(-1);
+  const isWaiting = timer.waitingSince !== null;
+  // A correction may have removed the break after which a focus waits.
+  const isPhaseConsistent = isWaiting
+    ? !timer.paused &&
+      phases.every(
+        (phase) => hasEnded(phase) && getPhaseIndex(phase.id) <= getPhaseIndex(timer.phaseId),
+      )
+    : lastPhase?.id === timer.phaseId && !hasEnded(lastPhase);
   return (
-    lastPhase !== undefined &&
-    Number.isInteger(getPhaseIndex(lastPhase.id)) &&
-    Date.parse(run.windowEndsAt) - Date.parse(lastPhase.endsAt) < MAX_REMAINING_WINDOW_MS &&
-    (!hasEnded(lastPhase) || (!isFocus(lastPhase) && run.state === RunState.RUNNING))
+    isPhaseConsistent &&
+    timer.date === run.date &&
+    timer.dayRunId === run.id &&
+    timer.paused === (run.state === RunState.PAUSED) &&
+    timer.paused === (timer.pausedAt !== null) &&
+    Number.isInteger(getPhaseIndex(timer.phaseId)) &&
+    Date.parse(run.windowEndsAt) - Date.parse(timer.waitingSince ?? lastPhase.endsAt) <
+      MAX_REMAINING_WINDOW_MS
   );
 }
 
 function deriveTimer(run, phases) {
   const lastPhase = phases.at(-1);
+  if (lastPhase === undefined) {
+    return null;
+  }
   const paused = run.state === RunState.PAUSED;
   const sessionCount = phases.filter(
     (phase) => isFocus(phase) && phase.outcome === PhaseOutcome.COMPLETED,
@@ -94,28 +111,16 @@ function deriveTimer(run, phases) {
   };
 }
 
-/** focusCount and the two instants are not compared, because the records only approximate them. */
-function isTimerConsistent(timer, derivedTimer) {
-  return (
-    timer !== null &&
-    ['date', 'dayRunId', 'phaseId', 'paused'].every((name) => timer[name] === derivedTimer[name]) &&
-    ['pausedAt', 'waitingSince'].every(
-      (name) => (timer[name] === null) === (derivedTimer[name] === null),
-    )
-  );
-}
-
 /**
  * Returns storedTimer if it matches an open run of days (an array in date order), a timer derived
  * from the latest open run if it does not, or null if no run can continue.
  */
 export function reconcileTimer(storedTimer, days) {
-  const derivedTimers = days.flatMap((day) =>
-    day.runs.filter(isRunOpen).flatMap((run) => {
-      const phases = getRunPhases(day, run.id);
-      return canContinue(run, phases.at(-1)) ? [deriveTimer(run, phases)] : [];
-    }),
+  const openRuns = days.flatMap((day) =>
+    day.runs.filter(isRunOpen).map((run) => ({ run, phases: getRunPhases(day, run.id) })),
   );
-  const isConsistent = derivedTimers.some((derived) => isTimerConsistent(storedTimer, derived));
-  return isConsistent ? storedTimer : (derivedTimers.at(-1) ?? null);
+  const derivedTimers = openRuns.map(({ run, phases }) => deriveTimer(run, phases));
+  const isUsable = (timer) =>
+    timer !== null && openRuns.some(({ run, phases }) => isTimerConsistent(timer, run, phases));
+  return [...derivedTimers, storedTimer].findLast(isUsable) ?? null;
 }

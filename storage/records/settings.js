@@ -1,11 +1,6 @@
-import {
-  Appearance,
-  DEFAULT_SETTINGS,
-  MIN_WINDOW_MINUTES,
-  SESSION_LENGTH_LIMITS,
-} from '../../constants/settings';
+import { Appearance, DEFAULT_SETTINGS, SESSION_LENGTH_LIMITS } from '../../constants/settings';
 import { ALL_WEEKDAYS } from '../../constants/time';
-import { toMinutesOfDay } from '../../utils/timeOfDay';
+import { getWindowError } from '../../domain/scheduleSchema';
 import {
   INVALID,
   createEnumParser,
@@ -39,11 +34,6 @@ const SETTING_PARSERS = {
   lastBackupAt: parseInstant,
 };
 
-function isWindowValid({ startTime, endTime, focusMinutes }) {
-  const windowMinutes = toMinutesOfDay(endTime) - toMinutesOfDay(startTime);
-  return windowMinutes >= Math.max(MIN_WINDOW_MINUTES, focusMinutes);
-}
-
 /** Returns { settings, isValid }. A missing or invalid setting falls back to its default alone. */
 export function parseSettings(input) {
   if (!isObject(input)) {
@@ -56,7 +46,7 @@ export function parseSettings(input) {
     isValid &&= value !== INVALID;
     settings[name] = value === INVALID ? defaultValue : value;
   }
-  if (isWindowValid(settings)) {
+  if (getWindowError(settings) === null) {
     return { settings, isValid };
   }
   const { startTime, endTime } = DEFAULT_SETTINGS;
