@@ -5,6 +5,7 @@ import { planNotifications } from '../notifications/planNotifications';
 import { createNotificationSync } from '../notifications/syncNotifications';
 import { createRepository } from '../storage/repository';
 import { createCommit } from './commit';
+import { createDataActions } from './dataActions';
 import { createDayActions } from './dayActions';
 import { createFeedback } from './feedback';
 import { createHabitActions } from './habitActions';
@@ -54,6 +55,7 @@ export function createAppStore(services) {
     ...createTimerActions(context),
     ...createHabitActions(context),
     ...dayActions,
+    ...createDataActions(context, launchActions),
     ...createNotificationActions(context, dayActions),
     loadDay: context.history.loadDay,
     loadSummaries: context.history.loadSummaries,
