@@ -54,22 +54,32 @@ async function getForegroundBehavior(notification) {
 
 export function createNotifier({ clock }) {
   const permissionClient = createPermissionClient();
-  const registeredChannelIds = new Set();
-  let isDoneCategoryRegistered = false;
+  const registrationsById = new Map();
 
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
-  // Channels are created on first use, so the system settings list only those in use.
-  async function registerChannel({ id, configuration }) {
-    if (Platform.OS !== 'android' || registeredChannelIds.has(id)) return;
-    await Notifications.setNotificationChannelAsync(id, configuration);
-    registeredChannelIds.add(id);
+  /** Concurrent callers share one native call. The next caller retries a failed one. */
+  function registerOnce(id, register) {
+    if (!registrationsById.has(id)) {
+      const registration = register().catch((error) => {
+        registrationsById.delete(id);
+        throw error;
+      });
+      registrationsById.set(id, registration);
+    }
+    return registrationsById.get(id);
   }
 
-  async function registerDoneCategory() {
-    if (isDoneCategoryRegistered) return;
-    await Notifications.setNotificationCategoryAsync(DONE_CATEGORY_ID, [DONE_BUTTON]);
-    isDoneCategoryRegistered = true;
+  // Channels are created on first use, so the system settings list only those in use.
+  async function registerChannel({ id, configuration }) {
+    if (Platform.OS !== 'android') return;
+    await registerOnce(id, () => Notifications.setNotificationChannelAsync(id, configuration));
+  }
+
+  function registerDoneCategory() {
+    return registerOnce(DONE_CATEGORY_ID, () =>
+      Notifications.setNotificationCategoryAsync(DONE_CATEGORY_ID, [DONE_BUTTON]),
+    );
   }
 
   /** A repeating notification uses only the local time, and weekday, of fireAt. */

@@ -5,10 +5,18 @@ const IOS_PENDING_LIMIT = 64;
 const MIN_LEAD_TIME_MS = 2 * SECOND_MS;
 const REPEAT_INTERVAL_DAYS = { [Repeat.DAILY]: 1, [Repeat.WEEKLY]: 7 };
 
-function getNextOccurrenceMs({ fireAt, options }) {
-  const date = new Date(fireAt);
-  date.setDate(date.getDate() + REPEAT_INTERVAL_DAYS[options.repeat]);
+function addRepeatIntervals(timeMs, repeat, intervalCount) {
+  const date = new Date(timeMs);
+  date.setDate(date.getDate() + intervalCount * REPEAT_INTERVAL_DAYS[repeat]);
   return date.getTime();
+}
+
+/** A repeating trigger has no start date: it fires at the first matching time after nowMs. */
+function getNextOccurrenceMs(fireAt, repeat, nowMs) {
+  let occurrenceMs = fireAt;
+  while (occurrenceMs > nowMs) occurrenceMs = addRepeatIntervals(occurrenceMs, repeat, -1);
+  while (occurrenceMs <= nowMs) occurrenceMs = addRepeatIntervals(occurrenceMs, repeat, 1);
+  return occurrenceMs;
 }
 
 function sortByFireTime(notificationsById) {
@@ -30,8 +38,10 @@ export function createFakeNotifier({ clock, permission: initialPermission = Perm
       while (scheduledById.has(id) && scheduledById.get(id).fireAt <= nowMs) {
         const notification = scheduledById.get(id);
         if (permission === Permission.GRANTED) deliveredById.set(id, notification);
-        if (notification.options.repeat) {
-          scheduledById.set(id, { ...notification, fireAt: getNextOccurrenceMs(notification) });
+        const { fireAt, options } = notification;
+        if (options.repeat) {
+          const nextFireAt = addRepeatIntervals(fireAt, options.repeat, 1);
+          scheduledById.set(id, { ...notification, fireAt: nextFireAt });
         } else {
           scheduledById.delete(id);
         }
@@ -51,9 +61,10 @@ export function createFakeNotifier({ clock, permission: initialPermission = Perm
       const nowMs = clock.getNowMs();
       if (!options.repeat && fireAt - nowMs < MIN_LEAD_TIME_MS) return;
 
-      const notification = { id, fireAt, title, body, options };
-      while (notification.fireAt <= nowMs) notification.fireAt = getNextOccurrenceMs(notification);
-      scheduledById.set(id, notification);
+      const nextFireAt = options.repeat
+        ? getNextOccurrenceMs(fireAt, options.repeat, nowMs)
+        : fireAt;
+      scheduledById.set(id, { id, fireAt: nextFireAt, title, body, options });
       if (scheduledById.size > IOS_PENDING_LIMIT) {
         scheduledById.delete(sortByFireTime(scheduledById).pop().id);
       }
