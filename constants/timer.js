@@ -19,3 +19,16 @@ export const DayStatus = {
 };
 
 export const UndoKind = { SKIP: 'Skip', ARCHIVE: 'Archive' };
+
+export const PHASE_LABELS = {
+  [PhaseKind.FOCUS]: 'Focus',
+  [PhaseKind.SHORT_BREAK]: 'Short break',
+  [PhaseKind.LONG_BREAK]: 'Long break',
+};
+
+/** The palette key of each phase kind. */
+export const PHASE_TONES = {
+  [PhaseKind.FOCUS]: 'focus',
+  [PhaseKind.SHORT_BREAK]: 'shortBreak',
+  [PhaseKind.LONG_BREAK]: 'longBreak',
+};

@@ -17,13 +17,14 @@ function getChanges(state, nextState) {
  * transform(state, nowMs), updates the summaries and queues one atomic save.
  * It returns whether transform itself changed the state.
  */
-export function createCommit({ store, repository, services }) {
+export function createCommit({ store, timeStore, repository, services }) {
   return function commit(transform) {
     const state = store.getState();
     if (state.launchStatus !== LaunchStatus.READY) {
       return false;
     }
     const nowMs = services.clock.getNowMs();
+    timeStore.setState({ nowMs });
     const advancedState = advanceTimer(state, nowMs);
     const nextState = transform(advancedState, nowMs);
     if (nextState !== state) {

@@ -33,7 +33,9 @@ function createActionContext(services) {
     clock,
     onSaveStatus: (hasSaveFailed) => store.setState({ hasSaveFailed }),
   });
-  const baseContext = { store, repository, services };
+  // Separate from store, so that a tick reaches only the components that display the time.
+  const timeStore = createStore(() => ({ nowMs: clock.getNowMs() }));
+  const baseContext = { store, timeStore, repository, services };
   return {
     ...baseContext,
     commit: createCommit(baseContext),
@@ -65,6 +67,7 @@ export function createAppStore(services) {
 
   return {
     ...context.store,
+    timeStore: context.timeStore,
     actions,
     start() {
       stopSubscriptions = startSubscriptions(context, actions);

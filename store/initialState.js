@@ -20,11 +20,15 @@ export const EMPTY_DATA_STATE = {
   undo: null,
 };
 
+export function getUtcOffsetMinutes(timeMs) {
+  return -new Date(timeMs).getTimezoneOffset();
+}
+
 export function readDevicePreferences({ clock, deviceSettings }) {
   return {
     ...deviceSettings.getPreferences(),
     // A change of time zone replaces this object, so that displayed and planned times follow.
-    utcOffsetMinutes: new Date(clock.getNowMs()).getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(clock.getNowMs()),
   };
 }
 

@@ -1,5 +1,5 @@
 import { createEmptyDay } from '../days';
-import { advanceTimer, applyNextTransition } from './advanceTimer';
+import { applyNextTransition } from './advanceTimer';
 import { resumeTimer, startDay, startFocus } from './commands';
 import { getDayWindow } from './dayWindow';
 import { getCurrentPhase, isCountingDown } from './openRun';
@@ -24,7 +24,7 @@ export function projectPhaseEnds(state) {
  */
 export function projectRemainingPhases(state, nowMs) {
   const automaticState = {
-    ...advanceTimer(state, nowMs),
+    ...state,
     settings: { ...state.settings, autoStartFocus: true },
   };
   const runningState =

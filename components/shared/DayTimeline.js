@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { PHASE_TONES } from '../../constants/timer';
+import { useTheme } from '../../context/ThemeContext';
+import { createTint, spacing, tintOpacity } from '../../design';
+import { isFocus } from '../../domain/timer/phases';
+import { layOutTimeline } from '../../domain/timer/timeline';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatCount } from '../../utils/format';
+import { Text } from '../ui';
+
+const MAX_AXIS_FONT_SCALE = 1.4;
+const MAX_SEGMENTS_WITH_WIDE_GAP = 32;
+
+function Segment({ kind, offset, length, progress, gap }) {
+  const color = useTheme().colors[PHASE_TONES[kind]];
+
+  return (
+    <View style={[styles.slot, { left: `${offset * 100}%`, width: `${length * 100}%` }]}>
+      <View
+        style={[
+          styles.segment,
+          {
+            marginRight: gap,
+            backgroundColor: progress === 1 ? color : createTint(color, tintOpacity.strong),
+          },
+        ]}
+      >
+        {progress > 0 && progress < 1 && (
+          <View style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: color }]} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Ended phases and the time before progressMs are solid; the rest is tinted. */
+export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
+  const { colors } = useTheme();
+  const formatTime = useTimeFormat();
+  const { startMs, endMs, segments } = layOutTimeline(phases, dayWindow, progressMs);
+  const axisLabels = [startMs, (startMs + endMs) / 2, endMs].map(formatTime);
+  const sessionCount = formatCount(phases.filter(isFocus).length, 'focus session');
+  const gap = segments.length > MAX_SEGMENTS_WITH_WIDE_GAP ? 0.5 : 1.5;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Timeline: ${sessionCount} between ${axisLabels[0]} and ${axisLabels[2]}`}
+      style={styles.timeline}
+    >
+      <View style={styles.track}>
+        <View style={[styles.baseline, { backgroundColor: colors.divider }]} />
+        {segments.map(({ id, ...segment }) => (
+          <Segment key={id} gap={gap} {...segment} />
+        ))}
+      </View>
+      <View style={styles.axis}>
+        {axisLabels.map((label, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { gap: spacing.xs },
+  track: { height: 26 },
+  baseline: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
+  slot: { position: 'absolute', top: 0, height: 22 },
+  segment: { flex: 1, minWidth: 1, borderRadius: 4, overflow: 'hidden' },
+  fill: { height: '100%' },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,31 @@
+import { getActiveMs, getPlannedMs, hasEnded } from './phases';
+
+/** Paused time is left out as a gap before the segment, because a phase stores only its total. */
+function getSegmentStartMs(phase) {
+  return Date.parse(phase.endsAt) - (hasEnded(phase) ? getActiveMs(phase) : getPlannedMs(phase));
+}
+
+/**
+ * Lays phases out on an axis that covers dayWindow and every phase.
+ * A segment's offset and length are fractions of the axis; progress is its part before progressMs.
+ */
+export function layOutTimeline(phases, dayWindow, progressMs) {
+  const spans = phases
+    .map((phase) => ({ phase, startMs: getSegmentStartMs(phase), endMs: Date.parse(phase.endsAt) }))
+    .filter((span) => span.endMs > span.startMs);
+  const startMs = Math.min(dayWindow.startMs, ...spans.map((span) => span.startMs));
+  const endMs = Math.max(dayWindow.endMs, ...spans.map((span) => span.endMs));
+
+  const segments = spans.map((span) => {
+    const durationMs = span.endMs - span.startMs;
+    const elapsedMs = hasEnded(span.phase) ? durationMs : progressMs - span.startMs;
+    return {
+      id: span.phase.id,
+      kind: span.phase.kind,
+      offset: (span.startMs - startMs) / (endMs - startMs),
+      length: durationMs / (endMs - startMs),
+      progress: Math.min(Math.max(elapsedMs / durationMs, 0), 1),
+    };
+  });
+  return { startMs, endMs, segments };
+}

@@ -1,0 +1,28 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useAppStore } from '../context/StoreContext';
+import { getDayStatus, getDisplayedDate } from '../domain/timer/dayStatus';
+import { isCountingDown } from '../domain/timer/openRun';
+import { useTimedValue } from './useTimedValue';
+
+function useKeepScreenOn() {
+  const { deviceSettings } = useServices();
+  const isEnabled = useAppStore((state) => state.settings.keepScreenOn && isCountingDown(state));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) {
+        return undefined;
+      }
+      deviceSettings.setKeepAwake(true);
+      return () => deviceSettings.setKeepAwake(false);
+    }, [deviceSettings, isEnabled]),
+  );
+}
+
+export function useTodayScreen() {
+  useKeepScreenOn();
+
+  return { status: useTimedValue(getDayStatus), date: useTimedValue(getDisplayedDate) };
+}
