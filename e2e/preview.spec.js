@@ -1,0 +1,42 @@
+const { advanceTime, expect, openPreview, openTab, test } = require('./support/preview');
+
+const HOUR_MS = 60 * 60 * 1000;
+
+function getClockHour(page) {
+  return page.evaluate(() => new Date(globalThis.previewServices.clock.getNowMs()).getHours());
+}
+
+test('a reload keeps the clock offset', async ({ page }) => {
+  await openPreview(page, { time: '2027-01-11T10:00' });
+  await advanceTime(page, 2 * HOUR_MS);
+
+  await page.reload();
+
+  expect(await getClockHour(page)).toBe(12);
+});
+
+test('a fixture opens past onboarding', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+
+  await openTab(page, 'Habits');
+
+  await expect(page.getByRole('heading', { name: 'Habits', exact: true })).toBeVisible();
+});
+
+test('a phone-width window has no control panel', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+
+  await expect(page.getByLabel('Preview controls')).toHaveCount(0);
+});
+
+test.describe('in a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test('"Jump to day start" sets the clock to the next start time', async ({ page }) => {
+    await openPreview(page, { fixture: 'sample', time: '2027-01-11T22:00' });
+
+    await page.getByRole('button', { name: 'Jump to day start' }).click();
+
+    await expect.poll(() => getClockHour(page)).toBe(9);
+  });
+});

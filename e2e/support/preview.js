@@ -1,0 +1,43 @@
+const { test: baseTest, expect } = require('@playwright/test');
+
+const DEFAULT_TIME = '2027-01-11T10:00';
+
+/** Fails on an uncaught page error or a request to another origin, which it also blocks. */
+const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const violations = [];
+    page.on('pageerror', (error) => violations.push(`Page error: ${error.message}`));
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        violations.push(`External request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await runTest(page);
+
+    expect(violations).toEqual([]);
+  },
+});
+
+/** query takes fixture, time, permission, clock, textScale and insets. Waits for the first screen. */
+async function openPreview(page, { route = '/', ...query } = {}) {
+  await page.goto(`${route}?${new URLSearchParams({ time: DEFAULT_TIME, ...query })}`);
+  await page.waitForFunction(() => globalThis.previewServices?.appLifecycle.isSplashScreenHidden());
+}
+
+/** The app shows the new time at its next tick, within a second. */
+function advanceTime(page, durationMs) {
+  return page.evaluate((value) => globalThis.previewServices.clock.advanceTime(value), durationMs);
+}
+
+function getScheduledNotifications(page) {
+  return page.evaluate(() => globalThis.previewServices.notifier.getScheduledNotifications());
+}
+
+function openTab(page, title) {
+  return page.getByRole('tab', { name: title }).click();
+}
+
+module.exports = { advanceTime, expect, getScheduledNotifications, openPreview, openTab, test };
