@@ -30,6 +30,7 @@ export default function RootLayout() {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isSetUp}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="day/[date]" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="onboarding" />

@@ -4,6 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { useAppStore } from '../context/StoreContext';
 import { getDayStatus, getDisplayedDate } from '../domain/timer/dayStatus';
 import { isCountingDown } from '../domain/timer/openRun';
+import { useDay } from './useDay';
 import { useTimedValue } from './useTimedValue';
 
 function useKeepScreenOn() {
@@ -24,5 +25,5 @@ function useKeepScreenOn() {
 export function useTodayScreen() {
   useKeepScreenOn();
 
-  return { status: useTimedValue(getDayStatus), date: useTimedValue(getDisplayedDate) };
+  return { status: useTimedValue(getDayStatus), day: useDay(useTimedValue(getDisplayedDate)) };
 }

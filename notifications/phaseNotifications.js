@@ -1,8 +1,10 @@
 import { NotificationAction, NotificationTopic } from '../constants/notifications';
-import { HabitResult, PhaseKind, SESSIONS_PER_CYCLE } from '../constants/timer';
+import { HabitResult, PhaseKind } from '../constants/timer';
+import { createBreakReference } from '../domain/habits/breakHabit';
 import { getHabitOrDeleted } from '../domain/habits/habitList';
 import { summarizeDay } from '../domain/stats/dailySummaries';
 import { getAlertKind } from '../domain/timer/alerts';
+import { formatCyclePosition } from '../domain/timer/cycle';
 import { getCurrentPhase, isWaitingForFocus } from '../domain/timer/openRun';
 import { projectPhaseEnds } from '../domain/timer/projection';
 import { formatCount, formatDuration, formatTime } from '../utils/format';
@@ -16,7 +18,7 @@ function formatHabit(habits, habitId) {
 
 function getPhaseTitle({ habits, timer }, { kind, habitId }) {
   if (kind === PhaseKind.FOCUS) {
-    return `Focus: session ${timer.focusCount + 1} of ${SESSIONS_PER_CYCLE}`;
+    return `Focus: ${formatCyclePosition(timer).toLowerCase()}`;
   }
   if (kind === PhaseKind.LONG_BREAK) {
     return 'Long break';
@@ -56,7 +58,7 @@ function createPhaseNotification({ phase, nextState }, date) {
     ...notification,
     body: `${body}\n${formatHabit(nextState.habits, phase.habitId)}: done?`,
     action: NotificationAction.DONE,
-    data: { ...notification.data, date, phaseId: phase.id, habitId: phase.habitId },
+    data: { ...notification.data, ...createBreakReference(date, phase) },
   };
 }
 

@@ -1,8 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UndoSnackbar } from '../../components/shared/UndoSnackbar';
+import { BreakPromptSheet } from '../../components/today/sheets/BreakPromptSheet';
 import { Icon, Text } from '../../components/ui';
 import { fontFamilies, sizes, spacing } from '../../design';
+import { useNotificationNavigation } from '../../hooks/useNotificationNavigation';
+import { usePhaseAnnouncements } from '../../hooks/usePhaseAnnouncements';
 
 function createTabOptions(title, icon) {
   return {
@@ -27,21 +31,27 @@ function createTabOptions(title, icon) {
 
 export default function TabsLayout() {
   const insets = useSafeAreaInsets();
+  useNotificationNavigation();
+  usePhaseAnnouncements();
 
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        freezeOnBlur: true,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: [styles.tabBar, { height: sizes.tabBar + insets.bottom }],
-      }}
-    >
-      <Tabs.Screen name="index" options={createTabOptions('Today', 'timer')} />
-      <Tabs.Screen name="habits" options={createTabOptions('Habits', 'sprout')} />
-      <Tabs.Screen name="stats" options={createTabOptions('Stats', 'chart')} />
-      <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          freezeOnBlur: true,
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: [styles.tabBar, { height: sizes.tabBar + insets.bottom }],
+        }}
+      >
+        <Tabs.Screen name="index" options={createTabOptions('Today', 'timer')} />
+        <Tabs.Screen name="habits" options={createTabOptions('Habits', 'sprout')} />
+        <Tabs.Screen name="stats" options={createTabOptions('Stats', 'chart')} />
+        <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
+      </Tabs>
+      <BreakPromptSheet />
+      <UndoSnackbar />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -60,7 +60,16 @@ function useAndroidBackButton(onPress) {
   }, [onPress]);
 }
 
-function SheetContent({ title, label = title, detail, footer, onClose, children }) {
+function SheetContent({
+  title,
+  label = title,
+  detail,
+  footer,
+  initialScrollOffset = 0,
+  onClose,
+  children,
+}) {
+  const scrollRef = useRef(null);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [hostWidth, setHostWidth] = useState(0);
@@ -98,9 +107,11 @@ function SheetContent({ title, label = title, detail, footer, onClose, children 
           handleComponent={SheetHandle}
           footerComponent={SheetFooter}
           onClose={onClose}
+          // The content cannot scroll until the sheet has opened.
+          onChange={() => scrollRef.current?.scrollTo({ y: initialScrollOffset })}
           style={{ marginHorizontal: Math.max(hostWidth - sizes.maxContentWidth, 0) / 2 }}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView ref={scrollRef}>
             <View
               style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
             >

@@ -16,6 +16,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flame from 'lucide-react-native/icons/flame';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -62,6 +63,7 @@ export const ICONS = {
   clock: Clock,
   coffee: Coffee,
   download: Download,
+  ellipsis: Ellipsis,
   'file-spreadsheet': FileSpreadsheet,
   flame: Flame,
   'grip-vertical': GripVertical,

@@ -31,6 +31,10 @@ export function chooseBreakHabit(state, habitId) {
   return updateCurrentPhase(state, { habitId, habitResult: HabitResult.NONE });
 }
 
+export function createBreakReference(date, phase) {
+  return { date, phaseId: phase.id, habitId: phase.habitId };
+}
+
 /** Stores habitResult on the break phaseId of date, provided that habitId is still its habit. */
 export function answerBreak(state, { date, phaseId, habitId }, habitResult) {
   const phase = state.days[date].phases.find(({ id }) => id === phaseId);

@@ -1,3 +1,4 @@
+import { toDateKey } from '../../utils/dateKeys';
 import { createEmptyDay } from '../days';
 import { applyNextTransition } from './advanceTimer';
 import { resumeTimer, startDay, startFocus } from './commands';
@@ -23,8 +24,10 @@ export function projectPhaseEnds(state) {
  * the current phase first. Without an open run, they are those of a run started at nowMs.
  */
 export function projectRemainingPhases(state, nowMs) {
+  const date = toDateKey(nowMs);
   const automaticState = {
     ...state,
+    days: { [date]: createEmptyDay(date), ...state.days },
     settings: { ...state.settings, autoStartFocus: true },
   };
   const runningState =
@@ -36,6 +39,6 @@ export function projectRemainingPhases(state, nowMs) {
 
 /** Returns the phases of a run that starts when the window of date opens. */
 export function projectFullDay(settings, date) {
-  const state = { settings, habits: [], timer: null, days: { [date]: createEmptyDay(date) } };
+  const state = { settings, habits: [], timer: null, days: {} };
   return projectRemainingPhases(state, getDayWindow(settings, date).startMs);
 }

@@ -25,6 +25,10 @@ function getLastPhase({ focus, breakPhase }) {
   return breakPhase ?? focus;
 }
 
+export function getSessionEnd(session) {
+  return getLastPhase(session).endsAt;
+}
+
 /** Only a session whose focus and break have both ended can be corrected. */
 export function hasSessionEnded(session) {
   return hasEnded(getLastPhase(session));

@@ -5,6 +5,11 @@ function getSegmentStartMs(phase) {
   return Date.parse(phase.endsAt) - (hasEnded(phase) ? getActiveMs(phase) : getPlannedMs(phase));
 }
 
+/** Returns the span of the phases of day, which must have at least one. */
+export function getRecordedWindow({ phases }) {
+  return { startMs: Date.parse(phases[0].startedAt), endMs: Date.parse(phases.at(-1).endsAt) };
+}
+
 /**
  * Lays phases out on an axis that covers dayWindow and every phase.
  * A segment's offset and length are fractions of the axis; progress is its part before progressMs.

@@ -1,0 +1,20 @@
+import { DayStatus } from '../../constants/timer';
+import { ActiveRun } from './ActiveRun';
+import { FinishedDay } from './FinishedDay';
+import { IdleDay } from './IdleDay';
+import { OutsideWindow } from './OutsideWindow';
+
+/** The ring, controls and cards that belong to status. */
+export function DayOverview({ status, day }) {
+  switch (status) {
+    case DayStatus.ACTIVE:
+      return <ActiveRun day={day} />;
+    case DayStatus.IDLE:
+      return <IdleDay date={day.date} />;
+    case DayStatus.DONE:
+    case DayStatus.DONE_EARLY:
+      return <FinishedDay day={day} canStartAgain={status === DayStatus.DONE_EARLY} />;
+    default:
+      return <OutsideWindow />;
+  }
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+import { createTint, durationsMs, getToneColor, sizes, spacing } from '../../design';
+import { Text } from '../ui';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const PHONE_DIAMETER = 264;
+const TABLET_DIAMETER = 320;
+const STROKE_WIDTH = 14;
+const MAX_FONT_SCALE = 1.3;
+const TIMING = { duration: durationsMs.slow };
+
+/** A ring filled clockwise to fraction, around label, children (the figure), caption and footer. */
+export function ProgressRing({ tone, fraction, label, caption, footer, children }) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const diameter = width > sizes.maxContentWidth ? TABLET_DIAMETER : PHONE_DIAMETER;
+  const color = getToneColor(colors, tone);
+  const center = diameter / 2;
+  const circleProps = { cx: center, cy: center, r: center - STROKE_WIDTH / 2, fill: 'none' };
+  const circumference = 2 * Math.PI * circleProps.r;
+
+  const arcProps = useAnimatedProps(() => ({
+    stroke: withTiming(color, TIMING),
+    strokeDashoffset: withTiming(circumference * (1 - fraction), TIMING),
+  }));
+
+  return (
+    <View style={[styles.ring, { width: diameter, height: diameter }]}>
+      <View aria-hidden style={styles.drawing}>
+        <Svg width={diameter} height={diameter}>
+          <Circle {...circleProps} stroke={createTint(color, 0.18)} strokeWidth={STROKE_WIDTH} />
+          {fraction > 0 && (
+            <AnimatedCircle
+              {...circleProps}
+              animatedProps={arcProps}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinecap="round"
+              strokeDasharray={[circumference, circumference]}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant="overline" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+      {children}
+      <Text variant="label" tone="secondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {caption}
+      </Text>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  // An SVG circle starts at 3 o'clock.
+  drawing: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
+});

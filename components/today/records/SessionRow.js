@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { PHASE_LABELS, PHASE_TONES } from '../../../constants/timer';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { IconButton, ListRow, Text } from '../../ui';
+import { AnswerChip } from './AnswerChip';
+
+function BreakSummary({ date, phase }) {
+  return phase.habitId === null ? (
+    <Text variant="label" tone={PHASE_TONES[phase.kind]}>
+      {PHASE_LABELS[phase.kind]}
+    </Text>
+  ) : (
+    <AnswerChip date={date} phase={phase} />
+  );
+}
+
+/** onCorrect(id) adds the button that opens the corrections. */
+export const SessionRow = memo(function SessionRow({
+  date,
+  id,
+  title,
+  focus,
+  breakPhase,
+  onCorrect,
+}) {
+  const formatTime = useTimeFormat();
+  const { startedAt, endsAt } = focus ?? breakPhase;
+
+  return (
+    <ListRow
+      title={title}
+      titleVariant="bodyStrong"
+      subtitle={`${formatTime(startedAt)} – ${formatTime(endsAt)}`}
+      trailing={breakPhase && <BreakSummary date={date} phase={breakPhase} />}
+      accessory={
+        onCorrect && (
+          <IconButton
+            icon="ellipsis"
+            variant="plain"
+            label={`Correct the ${formatTime(startedAt)} session`}
+            onPress={() => onCorrect(id)}
+            style={{ marginHorizontal: -10 }}
+          />
+        )
+      }
+    />
+  );
+});
