@@ -1,5 +1,31 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { HistoryProblemBanner } from '../../components/stats/HistoryProblemBanner';
+import { StatsContent } from '../../components/stats/StatsContent';
+import { StatsEmptyState, StatsLoadingState } from '../../components/stats/StatsStates';
+import { Button, Screen, ScreenHeader } from '../../components/ui';
+import { useStatsScreen } from '../../hooks/useStatsScreen';
 
-export default function StatsRoute() {
-  return <Screen header={<ScreenHeader title="Stats" />} />;
+export default function StatsScreen() {
+  const stats = useStatsScreen();
+  const shareButton = stats.hasData && (
+    <Button compact variant="secondary" icon="share" label="Share" onPress={stats.openShare} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Stats" subtitle={stats.periodLabel} action={shareButton} />}
+    >
+      <HistoryProblemBanner />
+      {stats.isLoading && <StatsLoadingState />}
+      {!stats.isLoading && !stats.hasData && <StatsEmptyState onOpenToday={stats.openToday} />}
+      {stats.hasData && (
+        <StatsContent
+          source={stats.source}
+          statistics={stats.statistics}
+          onChangeFilters={stats.updateFilters}
+          onOpenDay={stats.openDay}
+          onOpenHabit={stats.openHabit}
+        />
+      )}
+    </Screen>
+  );
 }

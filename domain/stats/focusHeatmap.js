@@ -19,10 +19,9 @@ export function buildFocusHeatmap({ summaries, todayKey, workingDays, firstWeekd
   const dailySummaries = dateKeys.map((dateKey) => getDailySummary(summaries, dateKey));
   const maxFocusMs = Math.max(1, ...dailySummaries.map((summary) => summary.focusMs));
 
-  return dailySummaries.map(({ focusMs, sessionCount }, index) => ({
+  return dailySummaries.map(({ focusMs }, index) => ({
     dateKey: dateKeys[index],
     focusMs,
-    sessionCount,
     level: Math.ceil((focusMs / maxFocusMs) * MAX_HEATMAP_LEVEL),
     isWorkingDay: workingDays.includes(toWeekday(startDay + index)),
     weekIndex: Math.floor((startPosition + index) / 7),

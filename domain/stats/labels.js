@@ -1,6 +1,8 @@
 import { ChartUnit, StatsRange } from '../../constants/stats';
+import { MINUTE_MS } from '../../constants/time';
 import { toMonthKey } from '../../utils/dateKeys';
-import { formatCount, formatDate, formatNumber } from '../../utils/format';
+import { formatCount, formatDate, formatDuration, formatNumber } from '../../utils/format';
+import { hasHabitFilter } from './filters';
 
 const RANGE_TITLES = {
   [StatsRange.WEEK]: 'Last 7 days',
@@ -62,6 +64,28 @@ export function formatAxisLabel(bar, chart) {
 /** Formats with one decimal below 100, and as a whole number otherwise. */
 export function formatAverage(average) {
   return formatNumber(average < 100 ? Math.round(average * 10) / 10 : Math.round(average));
+}
+
+export function formatChange(change) {
+  if (change === 0) {
+    return 'No change';
+  }
+  return `${change > 0 ? '+' : '−'}${formatNumber(Math.abs(change))} vs previous`;
+}
+
+/** Leads with focus time, or with completions if there is none or a habit filter is set. */
+export function describeTotals({ totals, filters }) {
+  const { focusMinutes, sessionCount, completionCount } = totals;
+  const duration = formatDuration(focusMinutes * MINUTE_MS);
+  const sessions = formatCount(sessionCount, 'session');
+  if (focusMinutes > 0 && !hasHabitFilter(filters)) {
+    const completions = `${formatCount(completionCount, 'habit')} done`;
+    return { headline: duration, details: `of focus · ${sessions} · ${completions}` };
+  }
+  return {
+    headline: `${formatNumber(completionCount)} done`,
+    details: focusMinutes > 0 ? `${duration} of focus in all · ${sessions}` : 'One small habit at a time',
+  };
 }
 
 /** Returns the text alternative of a chart. */

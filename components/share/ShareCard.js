@@ -1,0 +1,130 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../design';
+import { describeTotals, formatChartTitle, formatPeriod, formatRange } from '../../domain/stats/labels';
+import { formatCount } from '../../utils/format';
+import { BarChart } from '../shared/BarChart';
+import { BrandMark, EmojiTile, Icon } from '../ui';
+import { CardText } from './CardText';
+
+/** Sizes are given for a card of this width and multiplied by scale. */
+const DESIGN_WIDTH = 360;
+const ASPECT_RATIO = 4 / 5;
+
+function Glow({ color }) {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id="glow" cx="100%" cy="0%" rx="95%" ry="70%" fx="100%" fy="0%">
+            <Stop offset={0} stopColor={color} stopOpacity={0.32} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#glow)" />
+      </Svg>
+    </View>
+  );
+}
+
+function TopHabit({ row: { habit, streak }, label, scale }) {
+  const { colors } = useTheme();
+  const streakStyle = {
+    gap: spacing.xs * scale,
+    paddingHorizontal: spacing.md * scale,
+    paddingVertical: spacing.sm * scale,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  };
+
+  return (
+    <View style={[styles.row, { gap: spacing.md * scale }]}>
+      <EmojiTile emoji={habit.icon} color={habit.colour} size={44 * scale} />
+      <View style={styles.fill}>
+        <CardText variant="caption" tone="muted" scale={scale}>
+          {label}
+        </CardText>
+        <CardText variant={habit.name.length > 16 ? 'labelStrong' : 'bodyStrong'} scale={scale}>
+          {habit.name}
+        </CardText>
+      </View>
+      {streak > 0 && (
+        <View style={[styles.row, streakStyle]}>
+          <Icon name="flame" size={14 * scale} tone="focus" />
+          <CardText variant="captionStrong" scale={scale}>
+            {formatCount(streak, 'day')}
+          </CardText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The shared image. Habit names are its only personal data: no category and no note. */
+export function ShareCard({ ref, statistics, todayKey, width }) {
+  const { colors } = useTheme();
+  const { filters, period, chart, topHabit } = statistics;
+  const { headline, details } = describeTotals(statistics);
+  const scale = width / DESIGN_WIDTH;
+  const habitColor = filters.habitId === null ? undefined : topHabit?.habit.colour;
+  const cardStyle = {
+    width,
+    height: width / ASPECT_RATIO,
+    gap: spacing.lg * scale,
+    padding: spacing.xxl * scale,
+    backgroundColor: colors.background,
+  };
+
+  return (
+    // Android removes a layout-only view, and with it the target of the capture.
+    <View ref={ref} collapsable={false} role="group" aria-label="Share card" style={cardStyle}>
+      <Glow color={habitColor ?? colors.focus} />
+      <View style={[styles.row, { gap: spacing.sm * scale }]}>
+        <BrandMark size={24 * scale} />
+        <CardText variant="bodyStrong" scale={scale} style={styles.fill}>
+          Interlude
+        </CardText>
+        <CardText variant="label" tone="secondary" scale={scale}>
+          {formatRange(filters.range)}
+        </CardText>
+      </View>
+      <View style={{ marginVertical: spacing.xs * scale }}>
+        <CardText variant="hero" scale={scale}>
+          {headline}
+        </CardText>
+        <CardText variant="label" tone="secondary" scale={scale}>
+          {details}
+        </CardText>
+      </View>
+      <View style={styles.fill}>
+        <View style={styles.row}>
+          <CardText variant="caption" tone="muted" scale={scale * 0.9} style={styles.fill}>
+            {formatChartTitle(chart.unit)}
+          </CardText>
+          <CardText variant="caption" tone="muted" scale={scale * 0.9}>
+            {formatPeriod(period, todayKey)}
+          </CardText>
+        </View>
+        <BarChart
+          chart={chart}
+          todayKey={todayKey}
+          color={habitColor ?? colors.success}
+          scale={scale}
+        />
+      </View>
+      {topHabit && (
+        <TopHabit
+          row={topHabit}
+          label={filters.habitId === null ? 'Top habit' : 'Habit'}
+          scale={scale}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemeProvider, useTheme } from '../../context/ThemeContext';
+import { radii, sizes, spacing } from '../../design';
+import { Icon, Text } from '../ui';
+import { ShareCard } from './ShareCard';
+
+const MAX_CARD_WIDTH = 480;
+
+/** Shows the card, dark in both themes. Its rounded corners are not part of the captured view. */
+export function SharePreview({ statistics, todayKey, cardRef }) {
+  const { colors } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(windowWidth - 2 * sizes.screenPadding);
+
+  return (
+    <View
+      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
+      {statistics === null ? (
+        <ActivityIndicator aria-label="Loading your stats" color={colors.textMuted} />
+      ) : (
+        <View style={styles.frame}>
+          <ThemeProvider appearance="dark">
+            <ShareCard
+              ref={cardRef}
+              statistics={statistics}
+              todayKey={todayKey}
+              width={Math.min(availableWidth, MAX_CARD_WIDTH)}
+            />
+          </ThemeProvider>
+          <View style={[styles.outline, { borderColor: colors.divider }]} />
+        </View>
+      )}
+      <View style={styles.note}>
+        <Icon name="lock" size={13} tone="muted" />
+        <Text variant="caption" tone="muted" style={styles.noteText}>
+          Only this image is shared.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  frame: { overflow: 'hidden', borderRadius: radii.sheet },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  noteText: { flexShrink: 1 },
+});

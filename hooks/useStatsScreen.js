@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { DEFAULT_STATS_FILTERS } from '../constants/stats';
+import { formatPeriod } from '../domain/stats/labels';
+import { hasHistory } from '../domain/stats/monthIndex';
+import { useStatistics } from './useStatistics';
+
+export function useStatsScreen() {
+  const router = useRouter();
+  const [requestedFilters, setRequestedFilters] = useState(DEFAULT_STATS_FILTERS);
+  const { source, statistics } = useStatistics(requestedFilters);
+  const hasData = statistics !== null && hasHistory(source.summaries);
+
+  function openShare() {
+    const selectedEntries = Object.entries(statistics.filters).filter(([, value]) => value !== null);
+    router.push({ pathname: '/share', params: Object.fromEntries(selectedEntries) });
+  }
+
+  return {
+    source,
+    statistics,
+    isLoading: statistics === null,
+    hasData,
+    periodLabel: hasData ? formatPeriod(statistics.period, source.todayKey) : null,
+    updateFilters: (changes) => setRequestedFilters({ ...statistics.filters, ...changes }),
+    openShare,
+    openToday: () => router.navigate('/'),
+    openDay: (dateKey) => router.push(`/day/${dateKey}`),
+    openHabit: (habitId) => router.push(`/habit/${habitId}`),
+  };
+}
