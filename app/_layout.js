@@ -31,6 +31,7 @@ export default function RootLayout() {
         <Stack.Protected guard={isSetUp}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="day/[date]" />
+          <Stack.Screen name="share" options={{ presentation: 'fullScreenModal' }} />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="onboarding" />

@@ -14,6 +14,7 @@ export const textStyles = {
   display: { fontFamily: bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.8 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   metric: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  metricCompact: { fontFamily: bold, fontSize: 20, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   subheading: { fontFamily: semibold, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
@@ -40,6 +41,7 @@ export const maxFontScales = {
   display: 1.3,
   title: 1.4,
   metric: 1.4,
+  metricCompact: 1.4,
   heading: 1.6,
   tab: 1.3,
 };

@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useStatistics } from './useStatistics';
 
-const CAPTURE_FAILURE = { title: 'The image couldn’t be made', message: 'Nothing was shared.' };
-const SHARE_FAILURE = { title: 'The share sheet didn’t open', message: 'Nothing was shared.' };
+const CAPTURE_FAILURE = { title: 'The image could not be made', message: 'Nothing was shared.' };
+const SHARE_FAILURE = { title: 'The share sheet did not open', message: 'Nothing was shared.' };
 const UNAVAILABLE_FAILURE = {
-  title: 'Sharing isn’t available',
+  title: 'Sharing is not available',
   message: 'You can take a screenshot of the card instead.',
 };
 

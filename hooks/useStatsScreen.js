@@ -1,18 +1,23 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { DEFAULT_STATS_FILTERS } from '../constants/stats';
+import { useActions, useAppStore } from '../context/StoreContext';
 import { formatPeriod } from '../domain/stats/labels';
 import { hasHistory } from '../domain/stats/monthIndex';
 import { useStatistics } from './useStatistics';
 
 export function useStatsScreen() {
   const router = useRouter();
+  const { loadSummaries } = useActions();
+  const problems = useAppStore((state) => state.summaryProblems);
   const [requestedFilters, setRequestedFilters] = useState(DEFAULT_STATS_FILTERS);
   const { source, statistics } = useStatistics(requestedFilters);
   const hasData = statistics !== null && hasHistory(source.summaries);
 
   function openShare() {
-    const selectedEntries = Object.entries(statistics.filters).filter(([, value]) => value !== null);
+    const selectedEntries = Object.entries(statistics.filters).filter(
+      ([, value]) => value !== null,
+    );
     router.push({ pathname: '/share', params: Object.fromEntries(selectedEntries) });
   }
 
@@ -21,6 +26,8 @@ export function useStatsScreen() {
     statistics,
     isLoading: statistics === null,
     hasData,
+    problems,
+    reloadSummaries: loadSummaries,
     periodLabel: hasData ? formatPeriod(statistics.period, source.todayKey) : null,
     updateFilters: (changes) => setRequestedFilters({ ...statistics.filters, ...changes }),
     openShare,

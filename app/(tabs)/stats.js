@@ -1,4 +1,4 @@
-import { HistoryProblemBanner } from '../../components/stats/HistoryProblemBanner';
+import { HistoryProblemBanner } from '../../components/shared/HistoryProblemBanner';
 import { StatsContent } from '../../components/stats/StatsContent';
 import { StatsEmptyState, StatsLoadingState } from '../../components/stats/StatsStates';
 import { Button, Screen, ScreenHeader } from '../../components/ui';
@@ -14,7 +14,7 @@ export default function StatsScreen() {
     <Screen
       header={<ScreenHeader title="Stats" subtitle={stats.periodLabel} action={shareButton} />}
     >
-      <HistoryProblemBanner />
+      <HistoryProblemBanner problems={stats.problems} onRetry={stats.reloadSummaries} />
       {stats.isLoading && <StatsLoadingState />}
       {!stats.isLoading && !stats.hasData && <StatsEmptyState onOpenToday={stats.openToday} />}
       {stats.hasData && (

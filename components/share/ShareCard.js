@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../design';
-import { describeTotals, formatChartTitle, formatPeriod, formatRange } from '../../domain/stats/labels';
+import {
+  describeTotals,
+  formatChartTitle,
+  formatPeriod,
+  formatRange,
+} from '../../domain/stats/labels';
 import { formatCount } from '../../utils/format';
 import { BarChart } from '../shared/BarChart';
 import { BrandMark, EmojiTile, Icon } from '../ui';

@@ -89,5 +89,10 @@ export function FilterBar({ filters, options, onChange, onClear }) {
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm },
   // The negative margin cancels the padding of the chips' touch targets.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
 });

@@ -12,7 +12,9 @@ import { SelectionStepper } from './SelectionStepper';
 
 function getLevelColors(colors) {
   return Array.from({ length: MAX_HEATMAP_LEVEL + 1 }, (_, level) =>
-    level === 0 ? colors.control : createTint(colors.focus, 0.1 + (0.9 * level) / MAX_HEATMAP_LEVEL),
+    level === 0
+      ? colors.control
+      : createTint(colors.focus, 0.1 + (0.9 * level) / MAX_HEATMAP_LEVEL),
   );
 }
 

@@ -8,7 +8,15 @@ import { IconButton, Text, Touchable } from '../ui';
  * Names the selected item of a chart and steps through the items with full-size targets.
  * describeItem(index) returns its text. onOpen is absent for an item longer than a day.
  */
-export function SelectionStepper({ label, unit, index, itemCount, describeItem, onSelect, onOpen }) {
+export function SelectionStepper({
+  label,
+  unit,
+  index,
+  itemCount,
+  describeItem,
+  onSelect,
+  onOpen,
+}) {
   const { colors } = useTheme();
   const { deviceSettings } = useServices();
   const description = describeItem(index);

@@ -24,7 +24,11 @@ function buildTotalTile({ field, ...tile }, { totals, changes, period }) {
 }
 
 function buildStreakTile({ topStreak, bestStreak }) {
-  const tile = { icon: 'flame', tone: 'warning', value: formatCount(topStreak?.streak ?? 0, 'day') };
+  const tile = {
+    icon: 'flame',
+    tone: 'warning',
+    value: formatCount(topStreak?.streak ?? 0, 'day'),
+  };
   return bestStreak === null
     ? { ...tile, label: 'Top streak', detail: topStreak?.habit.name ?? 'No streak now' }
     : { ...tile, label: 'Streak', detail: `Best: ${formatCount(bestStreak, 'day')}` };

@@ -19,8 +19,8 @@ export function useTileStyle() {
   return { flexGrow: 1, flexBasis: fontScale > LARGE_FONT_SCALE ? '100%' : '40%' };
 }
 
-/** A labelled figure, for a TileGrid. tone colors the icon. */
-export function MetricTile({ icon, tone = 'secondary', label, value, detail }) {
+/** A labelled figure, for a TileGrid. tone colors the icon; compact fits a long value. */
+export function MetricTile({ icon, tone = 'secondary', label, value, detail, compact }) {
   const tileStyle = useTileStyle();
 
   return (
@@ -36,9 +36,9 @@ export function MetricTile({ icon, tone = 'secondary', label, value, detail }) {
           {label}
         </Text>
       </View>
-      <Text variant="metric">{value}</Text>
+      <Text variant={compact ? 'metricCompact' : 'metric'}>{value}</Text>
       {Boolean(detail) && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" numberOfLines={2}>
           {detail}
         </Text>
       )}

@@ -84,7 +84,8 @@ export function describeTotals({ totals, filters }) {
   }
   return {
     headline: `${formatNumber(completionCount)} done`,
-    details: focusMinutes > 0 ? `${duration} of focus in all · ${sessions}` : 'One small habit at a time',
+    details:
+      focusMinutes > 0 ? `${duration} of focus in all · ${sessions}` : 'One small habit at a time',
   };
 }
 
