@@ -18,7 +18,7 @@ export function useStatsScreen() {
     const selectedEntries = Object.entries(statistics.filters).filter(
       ([, value]) => value !== null,
     );
-    router.push({ pathname: '/share', params: Object.fromEntries(selectedEntries) });
+    router.navigate({ pathname: '/share', params: Object.fromEntries(selectedEntries) });
   }
 
   return {
@@ -32,7 +32,7 @@ export function useStatsScreen() {
     updateFilters: (changes) => setRequestedFilters({ ...statistics.filters, ...changes }),
     openShare,
     openToday: () => router.navigate('/'),
-    openDay: (dateKey) => router.push(`/day/${dateKey}`),
-    openHabit: (habitId) => router.push(`/habit/${habitId}`),
+    openDay: (dateKey) => router.navigate(`/day/${dateKey}`),
+    openHabit: (habitId) => router.navigate(`/habit/${habitId}`),
   };
 }

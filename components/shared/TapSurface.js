@@ -22,7 +22,7 @@ export function TapSurface({ label, onTap, style, children }) {
       role="img"
       aria-label={label}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      onStartShouldSetResponder={() => Boolean(onTap && layout)}
+      onStartShouldSetResponder={() => Boolean(onTap)}
       onResponderRelease={reportTap}
       style={style}
     >

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ALL_WEEKDAYS } from '../../../constants/time';
 import { getBestStreak, getCurrentStreak } from '../../../domain/stats/streaks';
 import {
