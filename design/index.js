@@ -1,3 +1,3 @@
 export { createTint, getToneColor, palettes, tintOpacity } from './colors';
 export { durationsMs, radii, sizes, spacing } from './layout';
-export { fontFamilies, maxFontScales, textStyles } from './typography';
+export { fontFamilies, LARGE_FONT_SCALE, maxFontScales, textStyles } from './typography';

@@ -34,6 +34,9 @@ export const textStyles = {
   tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
 };
 
+/** Above this system text scale, layouts give up columns and fixed headers. */
+export const LARGE_FONT_SCALE = 1.4;
+
 /** Limits on the system text scale, for text that is already large or sits in the tab bar. */
 export const maxFontScales = {
   countdown: 1.1,

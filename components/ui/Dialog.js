@@ -23,7 +23,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={title ?? 'Choose a value'}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onCancel}
     >

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { spacing } from '../../design';
+import { LARGE_FONT_SCALE, spacing } from '../../design';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const LARGE_FONT_SCALE = 1.4;
 
 /** Lays out tiles in two columns, or in one when the system text is large. */
 export function TileGrid({ children }) {

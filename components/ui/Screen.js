@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { sizes, spacing } from '../../design';
+import { LARGE_FONT_SCALE, sizes, spacing } from '../../design';
 
 /** The centered, padded column of a screen. Use it as the content style of a screen's own list. */
 export const contentColumnStyle = {
@@ -18,9 +18,11 @@ export const contentColumnStyle = {
  * children fill the space without padding, for a list that scrolls itself.
  */
 export function Screen({ header, footer, scroll = true, scrollRef, contentStyle, children }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  // With large text, a fixed header would leave a small screen little room for content.
+  const isHeaderFixed = !scroll || fontScale <= LARGE_FONT_SCALE;
 
   return (
     <View
@@ -37,13 +39,16 @@ export function Screen({ header, footer, scroll = true, scrollRef, contentStyle,
     >
       {/* Android is edge-to-edge and does not resize for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header && <View style={[contentColumnStyle, styles.header]}>{header}</View>}
+        {header && isHeaderFixed && (
+          <View style={[contentColumnStyle, styles.header]}>{header}</View>
+        )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentColumnStyle, styles.content, contentStyle]}
           >
+            {!isHeaderFixed && header}
             {children}
           </ScrollView>
         ) : (
