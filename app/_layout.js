@@ -32,10 +32,15 @@ export default function RootLayout() {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="day/[date]" />
           <Stack.Screen name="share" options={{ presentation: 'fullScreenModal' }} />
+          <Stack.Screen name="settings/working-days" />
+          <Stack.Screen name="settings/session-lengths" />
+          <Stack.Screen name="settings/backup" />
+          <Stack.Screen name="settings/export" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="restore" />
       </Stack>
     </AppShell>
   );

@@ -3,13 +3,14 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../design';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 // BottomSheet takes component types, and a new type would remount its subtree. The footer content
 // therefore arrives through a context.
@@ -45,19 +46,6 @@ function SheetHandle() {
       <View style={[styles.handleBar, { backgroundColor: colors.outline }]} />
     </View>
   );
-}
-
-function useAndroidBackButton(onPress) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 function SheetContent({

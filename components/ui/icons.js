@@ -17,8 +17,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import File from 'lucide-react-native/icons/file';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flame from 'lucide-react-native/icons/flame';
+import Folder from 'lucide-react-native/icons/folder';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -64,8 +66,10 @@ export const ICONS = {
   coffee: Coffee,
   download: Download,
   ellipsis: Ellipsis,
+  file: File,
   'file-spreadsheet': FileSpreadsheet,
   flame: Flame,
+  folder: Folder,
   'grip-vertical': GripVertical,
   history: History,
   hourglass: Hourglass,

@@ -27,4 +27,5 @@ export { Text } from './Text';
 export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useAndroidBackButton } from './useAndroidBackButton';
 export { useTransitionStyle } from './useTransitionStyle';

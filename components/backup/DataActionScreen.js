@@ -1,0 +1,62 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { spacing } from '../../design';
+import { leaveScreen } from '../shared/leaveScreen';
+import { EmptyState, ProgressBar, Screen, ScreenHeader, Text, useAndroidBackButton } from '../ui';
+
+function ignoreBackButton() {}
+
+function Progress({ label, fraction }) {
+  useAndroidBackButton(ignoreBackButton);
+
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label={label} fraction={fraction} />
+      <Text variant="label" tone="secondary" align="center" tabular>
+        {Math.round(fraction * 100)}%
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The frame of every backup, export and restore state. status is { icon, tone, title, message }.
+ * With a progress fraction it shows a bar and cannot be left.
+ */
+export function DataActionScreen({
+  title,
+  status,
+  progress = null,
+  canLeave = progress === null,
+  footer,
+  children,
+}) {
+  const { deviceSettings } = useServices();
+
+  // Every state shares one route, so a screen reader is not told of the change otherwise.
+  useEffect(() => {
+    deviceSettings.announce(status.title);
+  }, [deviceSettings, status.title]);
+
+  return (
+    <Screen
+      header={canLeave && <ScreenHeader title={title} onBack={leaveScreen} />}
+      footer={footer && <View style={styles.footer}>{footer}</View>}
+      contentStyle={!canLeave && styles.centered}
+    >
+      <Stack.Screen options={{ gestureEnabled: canLeave }} />
+      <EmptyState {...status} style={styles.status} />
+      {progress !== null && <Progress label={status.title} fraction={progress} />}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+  status: { paddingTop: spacing.md },
+  progress: { gap: spacing.md, paddingHorizontal: spacing.xxxl },
+  footer: { gap: spacing.xs },
+});

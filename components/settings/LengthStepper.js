@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../design';
+import { IconButton, ListRow, Text } from '../ui';
+
+/** A row that changes minutes by stepMinutes within limits. tone is the color of its phase. */
+export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onChange }) {
+  const { colors, fontScale } = useTheme();
+  const { deviceSettings } = useServices();
+  const { min, max } = limits;
+
+  function changeMinutes(deltaMinutes) {
+    const nextMinutes = Math.min(Math.max(minutes + deltaMinutes, min), max);
+    onChange(nextMinutes);
+    deviceSettings.announce(`${nextMinutes} minutes`);
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      <IconButton
+        icon="minus"
+        label={`Shorten ${title.toLowerCase()}`}
+        disabled={minutes <= min}
+        onPress={() => changeMinutes(-stepMinutes)}
+      />
+      <Text
+        variant="heading"
+        align="center"
+        tabular
+        aria-label={`${title}, ${minutes} minutes`}
+        style={{ minWidth: 40 * fontScale }}
+      >
+        {minutes}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={`Lengthen ${title.toLowerCase()}`}
+        disabled={minutes >= max}
+        onPress={() => changeMinutes(stepMinutes)}
+      />
+    </View>
+  );
+
+  return (
+    <ListRow
+      leading={<View style={[styles.swatch, { backgroundColor: colors[tone] }]} />}
+      title={title}
+      titleVariant="bodyStrong"
+      subtitle={`${min} to ${max} min`}
+      accessory={controls}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
+  swatch: { width: 4, height: 32, borderRadius: radii.pill },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+});
