@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UndoSnackbar } from '../../components/shared/UndoSnackbar';
+import { TabBar } from '../../components/shell/TabBar';
 import { BreakPromptSheet } from '../../components/today/sheets/BreakPromptSheet';
 import { Icon, Text } from '../../components/ui';
 import { fontFamilies, sizes, spacing } from '../../design';
@@ -37,6 +38,7 @@ export default function TabsLayout() {
   return (
     <>
       <Tabs
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
         screenOptions={{
           headerShown: false,
           freezeOnBlur: true,

@@ -1,4 +1,5 @@
 import { Redirect, router } from 'expo-router';
+import { SaveFailedBanner } from '../../components/shared/SaveFailedBanner';
 import { DayProblemBanner } from '../../components/today/DayProblemBanner';
 import { DayRecords } from '../../components/today/records/DayRecords';
 import { Screen, ScreenHeader } from '../../components/ui';
@@ -13,6 +14,7 @@ export default function DayScreen() {
 
   return (
     <Screen header={<ScreenHeader title={title} subtitle={subtitle} onBack={router.back} />}>
+      <SaveFailedBanner />
       <DayProblemBanner date={date} />
       {day && <DayRecords day={day} />}
     </Screen>

@@ -19,7 +19,7 @@ export function PermissionBanner() {
       icon="bell-off"
       title="Alerts are off"
       message="Breaks will be silent."
-      actionLabel={canPrompt ? 'Allow alerts' : 'Open settings'}
+      actionLabel={canPrompt ? 'Turn on' : 'Open settings'}
       onAction={canPrompt ? requestPermission : () => deviceSettings.openSystemSettings()}
     />
   );

@@ -2,7 +2,7 @@ import { useActions, useAppStore } from '../../context/StoreContext';
 import { Banner } from '../ui';
 
 /** Renders nothing unless the latest write to storage failed. */
-export function SaveFailedBanner() {
+export function SaveFailedBanner({ style }) {
   const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
   const { retrySave } = useActions();
 
@@ -17,6 +17,7 @@ export function SaveFailedBanner() {
       message="Your phone may be full. Keep Interlude open and free some space."
       actionLabel="Retry"
       onAction={retrySave}
+      style={style}
     />
   );
 }

@@ -15,11 +15,15 @@ export function Banner({
   message,
   actionLabel,
   onAction,
+  style,
 }) {
   const { colors, fontScale } = useTheme();
 
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: createTint(colors[tone]) }]}>
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: createTint(colors[tone]) }, style]}
+    >
       <Icon name={icon} tone={tone} />
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

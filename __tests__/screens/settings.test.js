@@ -1,0 +1,276 @@
+import { screen } from 'expo-router/testing-library';
+import { Permission } from '../../constants/notifications';
+import { Appearance } from '../../constants/settings';
+import { SECOND_MS } from '../../constants/time';
+import { buildHabits, buildRun, TEST_DATE, toTimeMs } from '../../test/builders';
+import { createFakeDeviceSettings } from '../../test/fakes/deviceSettings';
+import { renderApp } from '../../test/renderApp';
+import { readStoredSettings } from '../../test/storedData';
+
+const HABITS_WITH_REMINDER = buildHabits({ id: 'water', reminderTime: '15:00' });
+
+function renderSettings(options) {
+  return renderApp({ route: '/settings', ...options });
+}
+
+/** Opens Settings at 10:00, in a focus that has just started. */
+function renderSettingsDuringFocus() {
+  const { days, timer } = buildRun({ startTime: '10:00' });
+  return renderSettings({ days: Object.values(days), timer });
+}
+
+function getFireTimes(notifier) {
+  return notifier.getScheduledNotifications().map(({ fireAt }) => fireAt);
+}
+
+describe('day window', () => {
+  test('acceptance check 8: an end time equal to the start time shows an error and is not saved', async () => {
+    const { pickTime, storage } = await renderSettings();
+
+    await pickTime('Ends', '09:00');
+
+    expect(screen.getByText(/The end time must be later than the start time/)).toBeOnTheScreen();
+    expect(await readStoredSettings(storage)).toMatchObject({ endTime: '17:00' });
+  });
+
+  test.each([
+    ['start', ['Starts', '18:00'], ['Ends', '22:00']],
+    ['end', ['Ends', '22:00'], ['Starts', '18:00']],
+  ])('moving the window to 18:00-22:00, %s time first, is saved', async (_, first, second) => {
+    const { pickTime, storage } = await renderSettings();
+
+    await pickTime(...first);
+    await pickTime(...second);
+
+    expect(await readStoredSettings(storage)).toMatchObject({
+      startTime: '18:00',
+      endTime: '22:00',
+    });
+  });
+
+  test('restoring the saved end time clears the error', async () => {
+    const { pickTime } = await renderSettings();
+    await pickTime('Ends', '09:00');
+
+    await pickTime('Ends', '17:00');
+
+    expect(screen.queryByText(/must be later/)).not.toBeOnTheScreen();
+  });
+
+  test('an earlier end time cancels the later phase notifications', async () => {
+    const { notifier, pickTime } = await renderSettingsDuringFocus();
+
+    await pickTime('Ends', '10:30');
+
+    expect(getFireTimes(notifier)).toEqual([toTimeMs('10:25'), toTimeMs('10:30')]);
+  });
+});
+
+describe('working days', () => {
+  test('deselecting the weekend updates the Settings row', async () => {
+    const { press } = await renderSettings();
+    await press(/^Working days/);
+
+    await press('Saturday');
+    await press('Sunday');
+    await press('Back');
+
+    expect(screen.getByText('Mon – Fri')).toBeOnTheScreen();
+  });
+
+  test('deselecting the last working day shows an error and is not saved', async () => {
+    const { press, storage } = await renderSettings({ settings: { workingDays: [1] } });
+    await press(/^Working days/);
+
+    await press('Monday');
+
+    expect(screen.getByText(/Choose at least one working day/)).toBeOnTheScreen();
+    expect(await readStoredSettings(storage)).toMatchObject({ workingDays: [1] });
+  });
+});
+
+describe('session lengths', () => {
+  const renderLengths = (settings) => renderApp({ route: '/settings/session-lengths', settings });
+
+  test('lengths of 50, 10 and 30 preview 7 sessions', async () => {
+    const { press } = await renderLengths({ focusMinutes: 45, shortBreakMinutes: 9 });
+
+    await press('Lengthen focus');
+    await press('Lengthen short break');
+
+    expect(screen.getByText(/^7 sessions/)).toBeOnTheScreen();
+  });
+
+  test('a new length applies from the next phase', async () => {
+    const { notifier, press } = await renderSettingsDuringFocus();
+    await press(/^Session lengths/);
+
+    await press('Lengthen focus');
+
+    expect(getFireTimes(notifier).slice(0, 3)).toEqual(
+      ['10:25', '10:30', '11:00'].map((time) => toTimeMs(time)),
+    );
+  });
+
+  test('a focus longer than the window shows an error and is not saved', async () => {
+    const { press, storage } = await renderLengths({ endTime: '09:30', focusMinutes: 30 });
+
+    await press('Lengthen focus');
+
+    expect(screen.getByText(/too short for one 35-minute focus session/)).toBeOnTheScreen();
+    expect(await readStoredSettings(storage)).toMatchObject({ focusMinutes: 30 });
+  });
+
+  test('a step past the limit is clamped', async () => {
+    const { press, storage } = await renderLengths({ focusMinutes: 88 });
+
+    await press('Lengthen focus');
+
+    expect(await readStoredSettings(storage)).toMatchObject({ focusMinutes: 90 });
+  });
+
+  test('Reset restores the default lengths', async () => {
+    const { press, storage } = await renderLengths({ focusMinutes: 50, longBreakMinutes: 15 });
+
+    await press(/^Reset/);
+
+    expect(await readStoredSettings(storage)).toMatchObject({
+      focusMinutes: 25,
+      longBreakMinutes: 30,
+    });
+  });
+});
+
+describe('switches', () => {
+  test('Start focus automatically off ends the notifications at the break end', async () => {
+    const { notifier, press } = await renderSettingsDuringFocus();
+
+    await press('Start focus automatically');
+
+    expect(getFireTimes(notifier)).toEqual([toTimeMs('10:25'), toTimeMs('10:30')]);
+  });
+
+  test('Keep the screen on enables keep-awake on Today', async () => {
+    const { deviceSettings, openTab, press } = await renderSettingsDuringFocus();
+
+    await press('Keep the screen on');
+    await openTab('Today');
+
+    expect(deviceSettings.isKeepAwakeEnabled()).toBe(true);
+  });
+
+  test('Break alerts off cancels the phase notifications', async () => {
+    const { notifier, press } = await renderSettingsDuringFocus();
+
+    await press('Break alerts');
+
+    expect(getFireTimes(notifier)).toEqual([]);
+  });
+
+  test.each([
+    ['Sound', 'sound'],
+    ['Vibration', 'vibration'],
+  ])('%s off clears options.%s of every pending notification', async (title, optionName) => {
+    const { notifier, press } = await renderSettingsDuringFocus();
+
+    await press(title);
+
+    const values = notifier.getScheduledNotifications().map(({ options }) => options[optionName]);
+    expect(new Set(values)).toEqual(new Set([false]));
+  });
+
+  test('Vibration names what iOS controls on a device without vibration control', async () => {
+    const deviceSettings = createFakeDeviceSettings({ hasVibrationControl: false });
+
+    await renderSettings({ services: { deviceSettings } });
+
+    expect(screen.getByText(/iOS settings decide/)).toBeOnTheScreen();
+  });
+
+  test('Habit reminders off cancels the reminder', async () => {
+    const { notifier, press } = await renderSettings({ habits: HABITS_WITH_REMINDER });
+
+    await press('Habit reminders');
+
+    expect(getFireTimes(notifier)).toEqual([]);
+  });
+
+  test('Start-of-day reminder on schedules the next start', async () => {
+    const { notifier, press } = await renderSettings();
+
+    await press('Start-of-day reminder');
+
+    expect(getFireTimes(notifier)).toEqual([toTimeMs('09:00', '2027-01-12')]);
+  });
+
+  test("Skip reminders once done on moves a completed habit's reminder to tomorrow", async () => {
+    const manualCompletions = [{ habitId: 'water', date: TEST_DATE }];
+    const { notifier, press } = await renderSettings({
+      habits: HABITS_WITH_REMINDER,
+      days: [{ date: TEST_DATE, runs: [], phases: [], manualCompletions }],
+    });
+
+    await press('Skip reminders once done');
+
+    expect(getFireTimes(notifier)[0]).toBe(toTimeMs('15:00', '2027-01-12'));
+  });
+});
+
+describe('permission', () => {
+  test('an undetermined permission offers the system prompt', async () => {
+    const { press } = await renderSettings({ permission: Permission.UNDETERMINED });
+
+    await press('Turn on');
+
+    expect(screen.getByText('Allowed')).toBeOnTheScreen();
+  });
+
+  test('a denied permission links to the system settings', async () => {
+    const { deviceSettings, press } = await renderSettings({ permission: Permission.DENIED });
+
+    await press('Open settings');
+
+    expect(deviceSettings.getSystemSettingsOpenCount()).toBe(1);
+  });
+
+  test('Send a test alert delivers a notification', async () => {
+    const { advanceTime, notifier, press } = await renderSettings();
+
+    await press(/^Send a test alert/);
+    await advanceTime(10 * SECOND_MS);
+
+    expect(notifier.getDeliveredNotifications()).toMatchObject([{ title: 'Test alert' }]);
+  });
+});
+
+test('choosing Dark applies the appearance', async () => {
+  const { deviceSettings, press } = await renderSettings();
+
+  await press('Dark');
+
+  expect(deviceSettings.getAppearance()).toBe(Appearance.DARK);
+});
+
+describe('failed save', () => {
+  async function changeSettingWithFullDisk() {
+    const app = await renderSettings();
+    app.storage.rejectWrites();
+    await app.press('Sound');
+    return app;
+  }
+
+  test('a rejected write shows a notice', async () => {
+    await changeSettingWithFullDisk();
+
+    expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen();
+  });
+
+  test('Retry saves the change', async () => {
+    const { press, storage } = await changeSettingWithFullDisk();
+    storage.clearFaults();
+
+    await press('Retry');
+
+    expect(await readStoredSettings(storage)).toMatchObject({ soundOn: false });
+  });
+});
