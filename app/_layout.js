@@ -36,6 +36,10 @@ export default function RootLayout() {
           <Stack.Screen name="settings/session-lengths" />
           <Stack.Screen name="settings/backup" />
           <Stack.Screen name="settings/export" />
+          <Stack.Screen name="habit/new" />
+          <Stack.Screen name="habit/[id]/edit" />
+          <Stack.Screen name="habit/[id]/index" />
+          <Stack.Screen name="archived" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="onboarding" />

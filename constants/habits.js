@@ -16,6 +16,16 @@ export const HABIT_COLOURS = [
   { value: '#CF5F9B', label: 'Pink' },
 ];
 
+export const HABIT_ICONS = [
+  ...['🌱', '💧', '🧘', '📖', '👀', '🚶', '🌬️', '💪', '🍎', '✍️', '🧹', '☀️', '💬', '🎸'],
+  ...['🏃', '🤸', '🚴', '🧍', '🥕', '🍵', '💊', '🦷', '😌', '🙏', '🧠', '🧩', '🎨', '🎹'],
+  ...['🎧', '🗣️', '📝', '📞', '❤️', '🐕', '🪴', '🌳', '🧺', '🍽️', '💰', '📵', '🎯', '⭐'],
+];
+
+export const SUGGESTED_CATEGORIES = ['Body', 'Health', 'Mind'];
+
+export const DEFAULT_REMINDER_TIME = '12:00';
+
 /** Displayed for every record whose habitId no longer exists. */
 export const DELETED_HABIT = {
   id: 'deleted',
@@ -25,3 +35,8 @@ export const DELETED_HABIT = {
   category: null,
   note: '',
 };
+
+/** How one date of a habit is drawn. A completion on a day off is DONE. */
+export const DateStatus = { DONE: 'done', NOT_DONE: 'notDone', DAY_OFF: 'dayOff' };
+
+export const RECENT_DAY_COUNT = 7;

@@ -1,4 +1,4 @@
-import { DELETED_HABIT, MAX_ACTIVE_HABITS } from '../../constants/habits';
+import { DELETED_HABIT, MAX_ACTIVE_HABITS, MAX_HABIT_REMINDERS } from '../../constants/habits';
 import { toIsoString } from '../../utils/dateKeys';
 import { updateRecord } from '../days';
 
@@ -8,6 +8,10 @@ export function listActiveHabits(habits) {
   return habits.filter((habit) => !habit.archived);
 }
 
+export function listArchivedHabits(habits) {
+  return habits.filter((habit) => habit.archived);
+}
+
 /** Returns the habit with habitId, or DELETED_HABIT if it no longer exists. */
 export function getHabitOrDeleted(habits, habitId) {
   return habits.find((habit) => habit.id === habitId) ?? DELETED_HABIT;
@@ -15,6 +19,11 @@ export function getHabitOrDeleted(habits, habitId) {
 
 export function canActivateHabit(habits) {
   return listActiveHabits(habits).length < MAX_ACTIVE_HABITS;
+}
+
+/** Archived habits count too, so that a restore never exceeds the limit. */
+export function canAddReminder(habits) {
+  return habits.filter((habit) => habit.reminderTime !== null).length < MAX_HABIT_REMINDERS;
 }
 
 /** fields is { name, icon, colour, category, note, reminderTime }, already validated. */

@@ -1,0 +1,76 @@
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { spacing } from '../../design';
+import { contentColumnStyle, Text } from '../ui';
+import { ArchivedLink } from './ArchivedLink';
+import { HabitRow } from './HabitRow';
+import { ReorderRow } from './ReorderRow';
+import { DRAG_DELAY_MS } from './RowCard';
+
+/** The list's pan waits until a row has been lifted, which leaves swipes and scrolling free. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+/** The default fades the dragged row, which would show the rows underneath through it. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
+function ListFooter({ isReordering }) {
+  return (
+    <View style={styles.footer}>
+      {!isReordering && <ArchivedLink />}
+      <Text variant="caption" tone="muted" align="center">
+        {isReordering
+          ? 'Breaks list your habits in this order.'
+          : 'Hold a habit to move it. Swipe left for more.'}
+      </Text>
+    </View>
+  );
+}
+
+/** onMove receives { from, to }, both indexes of habits. */
+export function HabitList({ habits, isReordering, onMove }) {
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
+  const openSwipeableRef = useRef(null);
+  const Row = isReordering ? ReorderRow : HabitRow;
+
+  const closeOtherSwipeable = useCallback((swipeable) => {
+    if (openSwipeableRef.current !== swipeable) {
+      openSwipeableRef.current?.close();
+    }
+    openSwipeableRef.current = swipeable;
+  }, []);
+
+  return (
+    <ReorderableList
+      data={habits}
+      keyExtractor={(habit) => habit.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.cell}>
+          <Row
+            habit={item}
+            index={index}
+            isLast={index === habits.length - 1}
+            onMove={onMove}
+            onSwipeStart={closeOtherSwipeable}
+          />
+        </View>
+      )}
+      onReorder={onMove}
+      onScrollBeginDrag={() => closeOtherSwipeable(null)}
+      panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ListFooterComponent={<ListFooter isReordering={isReordering} />}
+      contentContainerStyle={contentColumnStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingBottom: spacing.sm },
+  footer: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../design';
+import { Icon, Text, Touchable } from '../ui';
+
+const ACTIONS_WIDTH = 156;
+const MAX_LABEL_SCALE = 1.2;
+
+function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress }) {
+  return (
+    <Touchable
+      aria-label={`${label} ${habitName}`}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor }]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * Reveals Archive and Delete on a swipe to the left. The buttons are mounted only then, which keeps
+ * closed rows cheap and the hidden buttons away from screen readers.
+ */
+export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, children }) {
+  const { colors } = useTheme();
+  const swipeableRef = useRef(null);
+  const [areActionsMounted, setAreActionsMounted] = useState(false);
+
+  function handleSwipeStart() {
+    setAreActionsMounted(true);
+    onSwipeStart(swipeableRef.current);
+  }
+
+  function handleDelete() {
+    swipeableRef.current.close();
+    onDelete();
+  }
+
+  const actions = areActionsMounted && (
+    <>
+      <SwipeAction
+        label="Archive"
+        habitName={habitName}
+        icon="archive"
+        tone="primary"
+        backgroundColor={colors.control}
+        onPress={onArchive}
+      />
+      <SwipeAction
+        label="Delete"
+        habitName={habitName}
+        icon="trash"
+        tone="inverse"
+        backgroundColor={colors.danger}
+        onPress={handleDelete}
+      />
+    </>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      rightThreshold={ACTIONS_WIDTH / 4}
+      containerStyle={styles.container}
+      renderRightActions={() => <View style={styles.actions}>{actions}</View>}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={() => setAreActionsMounted(false)}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
+  actions: { width: ACTIONS_WIDTH, flexDirection: 'row', gap: 6, paddingLeft: 6 },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.card,
+  },
+});
