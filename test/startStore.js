@@ -45,8 +45,7 @@ export async function startStore({ time = '09:00', date = TEST_DATE, settings, h
     await jest.advanceTimersByTimeAsync(tickDurationMs);
   }
 
-  return {
-    ...services,
+  const controls = {
     getState: () => store.getState(),
     get actions() {
       return store.actions;
@@ -62,4 +61,6 @@ export async function startStore({ time = '09:00', date = TEST_DATE, settings, h
       store = await launchStore(services);
     },
   };
+  // Babel compiles object spread to Object.assign, which would read the actions getter only once.
+  return Object.assign(controls, services);
 }
