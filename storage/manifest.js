@@ -28,13 +28,14 @@ function inferActiveGeneration(keys) {
 }
 
 /**
- * Returns { isNewerFormat, generation, cleanup, needsWrite, problems }. A missing or unreadable
- * manifest is rebuilt from the keys. Only a rejected read is a problem: it may hide a newer format.
+ * Returns { isNewerFormat, generation, needsWrite, problems, cleanup?, corruptText?,
+ * isGenerationGuessed? }. A missing or unreadable manifest is rebuilt from the keys. Only a
+ * rejected read is a problem, because it may hide a newer format.
  */
 export async function loadManifest(services) {
   const text = await readText(services.storage, MANIFEST_KEY);
   const json = typeof text === 'string' ? parseJson(text) : undefined;
-  const manifest = { isNewerFormat: false, cleanup: undefined, needsWrite: false, problems: [] };
+  const manifest = { isNewerFormat: false, needsWrite: false, problems: [] };
   if (isCount(json?.formatVersion) && json.formatVersion > FORMAT_VERSION) {
     return { ...manifest, isNewerFormat: true };
   }
@@ -53,8 +54,12 @@ export async function loadManifest(services) {
       problems: text === READ_FAILED ? readProblems : [],
     };
   } catch {
-    // The generation is a guess, so it must not replace the stored manifest.
-    return { ...manifest, generation: FIRST_GENERATION, problems: readProblems };
+    return {
+      ...manifest,
+      generation: FIRST_GENERATION,
+      isGenerationGuessed: true,
+      problems: readProblems,
+    };
   }
 }
 

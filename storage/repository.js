@@ -85,8 +85,10 @@ export function createRepository({ storage, clock, onSaveStatus }) {
     const problems = [...manifest.problems, ...data.problems];
     // The result replaces the state from which any waiting change was made.
     pendingChanges.takeAll();
-    isWriteLocked = hasReadFailure(problems);
-    saveRepairs(problems.length === 0 ? repairs : {});
+    isWriteLocked = problems.length > 0;
+    if (!hasReadFailure(problems)) {
+      saveRepairs(repairs);
+    }
     const days = Object.fromEntries(data.days.map((day) => [day.date, day]));
     return { ...data, isNewerFormat: false, days, problems };
   }
@@ -117,10 +119,12 @@ export function createRepository({ storage, clock, onSaveStatus }) {
   }
 
   async function discardGeneration(switchGeneration) {
-    if (manifest.isNewerFormat) {
-      throw new Error('Cannot replace stored data whose formatVersion is newer than this release.');
+    // The manifest may have been unreadable at launch.
+    const currentManifest = await loadManifest(services);
+    if (currentManifest.isNewerFormat || currentManifest.isGenerationGuessed) {
+      throw new Error('Cannot replace the data: the manifest has a newer format or is unreadable.');
     }
-    await switchGeneration();
+    await switchGeneration(currentManifest);
     isWriteLocked = true;
     partitions = createPartitionStore(services, manifest.generation);
     pendingChanges.takeAll();
@@ -129,14 +133,14 @@ export function createRepository({ storage, clock, onSaveStatus }) {
 
   /** Replaces everything with { settings, habits, days }, or rejects and changes nothing. */
   function replaceAllData(data, onProgress) {
-    return discardGeneration(async () => {
-      await saveRebuiltManifest(services, manifest);
-      await replaceGeneration(storage, manifest.generation, data, onProgress);
+    return discardGeneration(async (currentManifest) => {
+      await saveRebuiltManifest(services, currentManifest);
+      await replaceGeneration(storage, currentManifest.generation, data, onProgress);
     });
   }
 
   function deleteAllData() {
-    return discardGeneration(() => deleteAllKeys(storage, manifest.generation));
+    return discardGeneration(({ generation }) => deleteAllKeys(storage, generation));
   }
 
   /** Queues one atomic save of { settings?, habits?, timer?, days?: day[] } and returns at once. */

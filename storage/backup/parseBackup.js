@@ -91,7 +91,11 @@ function closeActiveRun({ createdAt, settings, habits, days }, storedTimer) {
   );
   const advancedState = advanceTimer({ settings, habits, timer, days: daysByDate }, createdAtMs);
   const closedState = endDay(advancedState, createdAtMs);
-  return { createdAt, settings, habits: closedState.habits, days: Object.values(closedState.days) };
+  // Continuing from edited records can produce invalid ones, such as a repeated phase id.
+  const closedDays = Object.values(closedState.days).map((day) =>
+    day.date === timer?.date ? parseDay(day) : day,
+  );
+  return { createdAt, settings, habits: closedState.habits, days: closedDays };
 }
 
 /**

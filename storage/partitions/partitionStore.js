@@ -98,6 +98,11 @@ export function createPartitionStore(services, generation) {
     await stage(replacements);
   }
 
+  async function commit() {
+    await copyIfNeeded(cache.get(PartitionType.JOURNAL));
+    await buffer.commit();
+  }
+
   async function listNames() {
     const storedNames = (await storage.getAllKeys())
       .map(parseStorageKey)
@@ -114,7 +119,7 @@ export function createPartitionStore(services, generation) {
     stage,
     replayJournal,
     acceptUnreadable,
-    commit: buffer.commit,
+    commit,
     hasUncommittedWrites: () => !buffer.isEmpty(),
     clearCache: () => cache.clear(),
   };
