@@ -1,0 +1,264 @@
+import { DEFAULT_SETTINGS } from '../../constants/settings';
+import { SECOND_MS } from '../../constants/time';
+import { HabitResult } from '../../constants/timer';
+import { createFixtureData, createFixtureEntries } from '../../dev/fixtures';
+import { createEmptyDay } from '../../domain/days';
+import { getDailySummary, summarizeDay } from '../../domain/stats/dailySummaries';
+import { TEST_DATE, buildHabits, buildSettings, toTimeMs } from '../../test/builders';
+import { createMemoryStorage } from '../../test/fakes/storage';
+import {
+  OLD_DATE,
+  buildStorage,
+  buildStoredData,
+  disposeAll,
+  launchRepository,
+  launchStore,
+  readEverything,
+  waitForWrites,
+} from '../../test/storageHarness';
+
+afterEach(() => {
+  disposeAll();
+  jest.useRealTimers();
+});
+
+function buildCompletedDay(date) {
+  return { ...createEmptyDay(date), manualCompletions: [{ habitId: 'A', date }] };
+}
+
+function listWrittenKeys(storage) {
+  return storage.getWrites().map(({ key }) => key);
+}
+
+describe('launch', () => {
+  test('empty storage loads the defaults without problems', async () => {
+    const { launchData } = await launchRepository(createMemoryStorage());
+
+    expect(launchData).toMatchObject({ settings: DEFAULT_SETTINGS, timer: null, problems: [] });
+  });
+
+  test.each([
+    ['empty', () => createMemoryStorage()],
+    ['consistent', () => buildStorage()],
+  ])('%s storage is not written', async (_name, createStorage) => {
+    const storage = createStorage();
+
+    await launchRepository(storage);
+
+    expect(storage.getWrites()).toEqual([]);
+  });
+
+  test('the date of a run that has been open for two months is loaded', async () => {
+    const { launchData } = await launchRepository(buildStorage(), '2027-03-11');
+
+    expect(Object.keys(launchData.days)).toEqual([TEST_DATE, '2027-03-10', '2027-03-11']);
+  });
+
+  test('the same keys are read after ten weeks and after a year of history', async () => {
+    const [shortHistory, longHistory] = ['sample', 'one-year'].map((name) =>
+      createMemoryStorage(createFixtureEntries(name, toTimeMs('09:00'))),
+    );
+
+    await Promise.all([launchRepository(shortHistory), launchRepository(longHistory)]);
+
+    expect(longHistory.getReadKeys()).toEqual(shortHistory.getReadKeys());
+  });
+
+  test('consistent storage takes two round trips', async () => {
+    const storage = buildStorage();
+    const spies = ['getItem', 'multiGet', 'getAllKeys'].map((name) => jest.spyOn(storage, name));
+
+    await launchRepository(storage);
+
+    expect(spies.flatMap((spy) => spy.mock.calls)).toHaveLength(2);
+  });
+});
+
+describe('saveChanges', () => {
+  test('saved values are loaded by the next launch', async () => {
+    const storage = createMemoryStorage();
+    const { repository } = await launchRepository(storage);
+    const data = buildStoredData();
+
+    repository.saveChanges(data);
+    await repository.flush();
+
+    expect(await readEverything(storage.getEntries())).toMatchObject({ ...data, problems: [] });
+  });
+
+  test('unchanged values are not written', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+
+    repository.saveChanges({ ...buildStoredData(), settings: buildSettings({ soundOn: false }) });
+    await repository.flush();
+
+    expect(listWrittenKeys(storage)).toEqual(['g1:settings']);
+  });
+
+  test('the other dates of the month are kept', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    const [oldDay, today] = buildStoredData().days;
+    const newDay = buildCompletedDay('2026-11-17');
+
+    repository.saveChanges({ days: [newDay] });
+    await repository.flush();
+
+    expect((await readEverything(storage.getEntries())).days).toEqual([oldDay, newDay, today]);
+  });
+
+  test('a read sees a save that is still queued', async () => {
+    const { repository } = await launchRepository(buildStorage());
+
+    repository.saveChanges({ days: [buildCompletedDay(OLD_DATE)] });
+
+    expect((await repository.loadDay(OLD_DATE)).day).toEqual(buildCompletedDay(OLD_DATE));
+  });
+
+  test('a read sees a save whose write was rejected', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    storage.rejectWrites();
+
+    repository.saveChanges({ days: [buildCompletedDay('2025-05-05')] });
+
+    expect((await repository.readAllDays()).days[0]).toEqual(buildCompletedDay('2025-05-05'));
+  });
+
+  test('a rejected write is retried without another save', async () => {
+    const storage = buildStorage();
+    const { repository, saveStatuses } = await launchRepository(storage);
+    jest.useFakeTimers();
+    storage.rejectWrites();
+    repository.saveChanges({ habits: buildHabits('C') });
+    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+
+    storage.clearFaults();
+    await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
+
+    expect(saveStatuses).toEqual([true, false]);
+  });
+
+  test('dispose stops the retries', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    jest.useFakeTimers();
+    storage.rejectWrites();
+    repository.saveChanges({ habits: [] });
+    await repository.flush();
+
+    repository.dispose();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('a journal that could not be removed does not undo a later save', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('removeItem failed'));
+    repository.saveChanges({ habits: [], settings: buildSettings({ soundOn: false }) });
+    await repository.flush();
+
+    repository.saveChanges({ habits: buildHabits('C') });
+    await repository.flush();
+
+    expect((await readEverything(storage.getEntries())).habits).toEqual(buildHabits('C'));
+  });
+});
+
+describe('summaries', () => {
+  const SUMMARIES_KEY = 'g1:dailySummaries:2026-11';
+  const expectedSummary = summarizeDay(buildStoredData().days[0]);
+
+  function buildStorageWithoutSummaries() {
+    const { [SUMMARIES_KEY]: _removedText, ...entries } = buildStorage().getEntries();
+    return createMemoryStorage(entries);
+  }
+
+  async function loadOldSummary(storage) {
+    return getDailySummary((await readEverything(storage.getEntries())).summaries, OLD_DATE);
+  }
+
+  test('a missing month is rebuilt from its records', async () => {
+    expect(await loadOldSummary(buildStorageWithoutSummaries())).toEqual(expectedSummary);
+  });
+
+  test('a save into a missing month keeps the summaries of its other dates', async () => {
+    const storage = buildStorageWithoutSummaries();
+    const { repository } = await launchRepository(storage);
+
+    repository.saveChanges({ days: [buildCompletedDay('2026-11-17')] });
+    await repository.flush();
+
+    expect(await loadOldSummary(storage)).toEqual(expectedSummary);
+  });
+
+  test('a month is not stored while one of its records cannot be read', async () => {
+    const storage = buildStorageWithoutSummaries();
+    const { repository } = await launchRepository(storage);
+    storage.rejectReads(`phases:${OLD_DATE}`);
+
+    await repository.loadSummaries();
+    await repository.flush();
+
+    expect(await loadOldSummary(storage)).toEqual(expectedSummary);
+  });
+
+  test('a summary that disagrees with a loaded day is repaired', async () => {
+    const staleText = JSON.stringify({ habitIds: [], days: { [OLD_DATE]: [1, 1] } });
+    const storage = buildStorage(undefined, { [SUMMARIES_KEY]: staleText });
+    const { repository } = await launchRepository(storage);
+
+    await repository.loadDay(OLD_DATE);
+    await repository.flush();
+
+    expect(await loadOldSummary(storage)).toEqual(expectedSummary);
+  });
+});
+
+describe('a completion with 10 habits on the last day of a full month', () => {
+  const LAST_DATE = '2026-12-31';
+  const MAX_BYTES_PER_COMPLETION = 25000;
+
+  async function launchOnFullMonth() {
+    const data = createFixtureData('one-year', toTimeMs('09:00', '2027-01-01'));
+    const days = data.days.map(({ date, ...day }) => ({
+      ...day,
+      date,
+      manualCompletions: data.habits.slice(1).map(({ id }) => ({ habitId: id, date })),
+    }));
+    return launchStore(buildStorage({ ...data, days }), { date: LAST_DATE, time: '18:00' });
+  }
+
+  async function countWrittenBytes(storage, action) {
+    await waitForWrites();
+    storage.clearLog();
+    expect(await action()).toBe(true);
+    await waitForWrites();
+    return storage.getWrites().reduce((total, { byteCount }) => total + byteCount, 0);
+  }
+
+  test('writes under 25,000 bytes for a break', async () => {
+    const { storage, actions, getState } = await launchOnFullMonth();
+    const { id, habitId } = getState().days[LAST_DATE].phases[1];
+    const breakReference = { date: LAST_DATE, phaseId: id, habitId };
+    await actions.answerBreak(breakReference, HabitResult.SKIPPED);
+
+    const byteCount = await countWrittenBytes(storage, () =>
+      actions.answerBreak(breakReference, HabitResult.DONE),
+    );
+
+    expect(byteCount).toBeLessThan(MAX_BYTES_PER_COMPLETION);
+  });
+
+  test('writes under 25,000 bytes outside a break', async () => {
+    const { storage, actions, getState } = await launchOnFullMonth();
+
+    const byteCount = await countWrittenBytes(storage, () =>
+      actions.addManualCompletion({ habitId: getState().habits[0].id, date: LAST_DATE }),
+    );
+
+    expect(byteCount).toBeLessThan(MAX_BYTES_PER_COMPLETION);
+  });
+});

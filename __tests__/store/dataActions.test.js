@@ -1,0 +1,332 @@
+import { DataActionStatus, RejectionCause } from '../../constants/backup';
+import { LaunchStatus } from '../../constants/launch';
+import { Permission } from '../../constants/notifications';
+import { Appearance } from '../../constants/settings';
+import { createFixtureEntries } from '../../dev/fixtures';
+import { MAX_BACKUP_BYTES } from '../../storage/backup/backupFormat';
+import { buildHabits, toTimeMs } from '../../test/builders';
+import { createMemoryStorage } from '../../test/fakes/storage';
+import {
+  OLD_DATE,
+  buildStorage,
+  buildStoredData,
+  disposeAll,
+  getCorruptCopies,
+  launchStore,
+  readEverything,
+  waitForWrites,
+} from '../../test/storageHarness';
+import { toIsoString } from '../../utils/dateKeys';
+
+afterEach(disposeAll);
+
+const CORRUPT_OLD_DAY = { [`g1:phases:${OLD_DATE}`]: '[' };
+
+async function saveBackupText(app) {
+  await app.actions.saveBackup();
+  await waitForWrites();
+  return app.fileSystem.getWrittenFiles().at(-1).text;
+}
+
+async function restoreText(app, text) {
+  app.fileSystem.setPickedFile({ name: 'backup.json', text });
+  const { backup } = await app.actions.pickBackup();
+  const result = await app.actions.restoreBackup(backup);
+  await waitForWrites();
+  return result;
+}
+
+async function createBackupText(runOptions) {
+  return saveBackupText(await launchStore(buildStorage(buildStoredData(runOptions))));
+}
+
+async function launchWithNotifications() {
+  const app = await launchStore(buildStorage());
+  app.notifier.setPermission(Permission.GRANTED);
+  await app.actions.refreshPermission();
+  await waitForWrites();
+  return app;
+}
+
+describe('saveBackup', () => {
+  test('writes a JSON file that is named after the date', async () => {
+    const { actions, fileSystem } = await launchStore(buildStorage());
+
+    await actions.saveBackup();
+
+    expect(fileSystem.getWrittenFiles()).toMatchObject([
+      { fileName: 'interlude-backup-2027-01-11.json', mimeType: 'application/json' },
+    ]);
+  });
+
+  test('sets lastBackupAt', async () => {
+    const { actions, getState } = await launchStore(buildStorage());
+
+    await actions.saveBackup();
+
+    expect(getState().settings.lastBackupAt).toBe(toIsoString(toTimeMs('10:07')));
+  });
+
+  test('is cancelled with the directory picker', async () => {
+    const { actions, fileSystem } = await launchStore(buildStorage());
+    fileSystem.setDirectoryPickCancelled(true);
+
+    expect(await actions.saveBackup()).toEqual({ status: DataActionStatus.CANCELLED });
+  });
+
+  test('fails without setting lastBackupAt if the file cannot be written', async () => {
+    const { actions, fileSystem, getState } = await launchStore(buildStorage());
+    fileSystem.setWriteError(new Error('write failed'));
+
+    const { status } = await actions.saveBackup();
+
+    expect([status, getState().settings.lastBackupAt]).toEqual([DataActionStatus.FAILED, null]);
+  });
+
+  test('writes no file if the user declines to omit unreadable history', async () => {
+    const { actions, dialogs, fileSystem } = await launchStore(
+      buildStorage(undefined, CORRUPT_OLD_DAY),
+    );
+    dialogs.setAnswer(false);
+
+    await actions.saveBackup();
+
+    expect(fileSystem.getWrittenFiles()).toEqual([]);
+  });
+
+  test('reports the unreadable history that the user agreed to omit', async () => {
+    const { actions } = await launchStore(buildStorage(undefined, CORRUPT_OLD_DAY));
+
+    expect((await actions.saveBackup()).problems).toMatchObject([{ date: OLD_DATE }]);
+  });
+
+  test('includes changes that storage rejected', async () => {
+    const app = await launchStore(buildStorage());
+    app.storage.rejectWrites();
+    await app.actions.addManualCompletion({ habitId: 'A', date: '2025-05-05' });
+
+    expect(JSON.parse(await saveBackupText(app)).days[0].date).toBe('2025-05-05');
+  });
+
+  test('reports progress that rises from 0 to 1', async () => {
+    const entries = createFixtureEntries('sample', toTimeMs('09:00'));
+    const { actions } = await launchStore(createMemoryStorage(entries));
+    const fractions = [];
+
+    await actions.saveBackup((fraction) => fractions.push(fraction));
+
+    expect(fractions).toEqual([0, ...fractions.slice(1, -1).sort(), 1]);
+  });
+});
+
+test('exportHistory writes a CSV file that is named after the date', async () => {
+  const { actions, fileSystem } = await launchStore(buildStorage());
+
+  await actions.exportHistory();
+
+  expect(fileSystem.getWrittenFiles()).toMatchObject([
+    { fileName: 'interlude-history-2027-01-11.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+describe('pickBackup', () => {
+  test('is cancelled with the file picker', async () => {
+    const { actions } = await launchStore(buildStorage());
+
+    expect(await actions.pickBackup()).toEqual({ status: DataActionStatus.CANCELLED });
+  });
+
+  test('rejects a file above the size limit before reading it', async () => {
+    const { actions, fileSystem } = await launchStore(buildStorage());
+    fileSystem.setPickedFile({ name: 'video.mp4', text: '', sizeBytes: MAX_BACKUP_BYTES + 1 });
+    fileSystem.setReadError(new Error('readText must not be called'));
+
+    expect(await actions.pickBackup()).toEqual({
+      status: DataActionStatus.REJECTED,
+      cause: RejectionCause.TOO_LARGE,
+    });
+  });
+
+  test('writes nothing to storage', async () => {
+    const { actions, fileSystem, storage } = await launchStore(createMemoryStorage());
+    fileSystem.setPickedFile({ name: 'backup.json', text: await createBackupText() });
+
+    await actions.pickBackup();
+
+    expect(storage.getWrites()).toEqual([]);
+  });
+});
+
+describe('restoreBackup', () => {
+  test.each(['ten-years', 'irregular'])(
+    'after a deletion gives identical %s data',
+    async (name) => {
+      const app = await launchStore(
+        createMemoryStorage(createFixtureEntries(name, toTimeMs('09:00'))),
+      );
+      const listTexts = () =>
+        Object.entries(app.storage.getEntries()).filter(([key]) => key !== 'manifest');
+      const text = await saveBackupText(app);
+      const expectedTexts = listTexts().map(([, storedText]) => storedText);
+
+      await app.actions.deleteAllData();
+      await restoreText(app, text);
+
+      expect(listTexts().map(([, storedText]) => storedText)).toEqual(expectedTexts);
+    },
+  );
+
+  test('restores every setting', async () => {
+    const settings = {
+      startTime: '08:00',
+      endTime: '18:30',
+      workingDays: [0, 2, 4],
+      focusMinutes: 50,
+      shortBreakMinutes: 10,
+      longBreakMinutes: 45,
+      autoStartFocus: false,
+      keepScreenOn: true,
+      soundOn: false,
+      vibrateOn: false,
+      breakAlerts: false,
+      habitAlerts: false,
+      dayStartReminder: true,
+      skipRemindersOnceDone: true,
+      appearance: Appearance.DARK,
+      onboarded: true,
+      lastBackupAt: toIsoString(toTimeMs('10:07')),
+    };
+    const app = await launchStore(createMemoryStorage());
+
+    await restoreText(app, await createBackupText({ settings }));
+
+    expect(app.getState().settings).toEqual(settings);
+  });
+
+  test("replaces the pending notifications with the backup's", async () => {
+    const habits = buildHabits({ id: 'C', name: 'Stretch', reminderTime: '15:00' });
+    const app = await launchWithNotifications();
+
+    await restoreText(app, await createBackupText({ habits }));
+
+    expect(app.notifier.getScheduledNotifications()).toMatchObject([{ fireAt: toTimeMs('15:00') }]);
+  });
+
+  test.each(['g2:phases:2027', 'g2:settings', 'manifest'])(
+    'changes nothing if the write of %s is rejected',
+    async (key) => {
+      const app = await launchStore(buildStorage());
+      const { setItem } = app.storage;
+      jest
+        .spyOn(app.storage, 'setItem')
+        .mockImplementation((writtenKey, text) =>
+          writtenKey.startsWith(key)
+            ? Promise.reject(new Error('disk full'))
+            : setItem(writtenKey, text),
+        );
+
+      const { status } = await restoreText(app, await createBackupText({ habits: [] }));
+
+      expect(status).toBe(DataActionStatus.FAILED);
+      expect(app.storage.getEntries()).toEqual(buildStorage().getEntries());
+    },
+  );
+
+  test('replaces data that was unreadable at launch', async () => {
+    const storage = buildStorage();
+    storage.rejectReads('g1:');
+    const app = await launchStore(storage);
+
+    await restoreText(app, await createBackupText());
+
+    expect(app.getState().launchStatus).toBe(LaunchStatus.READY);
+  });
+
+  test('keeps corrupt copies', async () => {
+    const app = await launchStore(buildStorage(undefined, { 'g1:habits': '[' }));
+
+    await restoreText(app, await createBackupText());
+
+    expect(getCorruptCopies(app.storage)).toHaveLength(1);
+  });
+
+  test('discards a change that was made while it ran', async () => {
+    const app = await launchStore(buildStorage());
+    const backup = { ...buildStoredData({ habits: buildHabits('C'), untilTime: '18:00' }) };
+
+    const restoring = app.actions.restoreBackup(backup);
+    app.actions.deleteHabit('A');
+    await restoring;
+    await waitForWrites();
+
+    expect((await readEverything(app.storage.getEntries())).habits).toEqual(backup.habits);
+  });
+});
+
+describe('deleteAllData', () => {
+  async function deleteAndListKeys({ actions, storage }, whileDeleting) {
+    const deleting = actions.deleteAllData();
+    whileDeleting?.();
+    await deleting;
+    await actions.retrySave();
+    return Object.keys(storage.getEntries());
+  }
+
+  test('removes every key, corrupt copies included', async () => {
+    const app = await launchStore(buildStorage(undefined, { 'g1:timerState': '[' }));
+
+    expect(await deleteAndListKeys(app)).toEqual([]);
+  });
+
+  test('discards a change that was made while it ran', async () => {
+    const app = await launchStore(buildStorage());
+
+    expect(await deleteAndListKeys(app, app.actions.pauseTimer)).toEqual([]);
+  });
+
+  test('discards a failed save that was waiting for its retry', async () => {
+    const app = await launchStore(buildStorage());
+    app.storage.rejectWrites();
+    app.actions.pauseTimer();
+    await waitForWrites();
+    app.storage.clearFaults();
+
+    expect(await deleteAndListKeys(app)).toEqual([]);
+  });
+
+  test('works on a full disk', async () => {
+    const app = await launchStore(buildStorage());
+    jest.spyOn(app.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    expect(await deleteAndListKeys(app)).toEqual([]);
+  });
+
+  test('fails if storage rejects every change', async () => {
+    const { actions, storage } = await launchStore(buildStorage());
+    storage.rejectWrites();
+
+    expect((await actions.deleteAllData()).status).toBe(DataActionStatus.FAILED);
+  });
+
+  test('returns to Onboarding', async () => {
+    const { actions, getState } = await launchStore(buildStorage());
+
+    await actions.deleteAllData();
+
+    expect(getState()).toMatchObject({ settings: { onboarded: false }, habits: [], timer: null });
+  });
+
+  test('cancels pending notifications and dismisses delivered ones', async () => {
+    const { actions, clock, notifier } = await launchWithNotifications();
+    clock.setTime(toTimeMs('10:26'));
+    expect(notifier.getDeliveredNotifications()).toHaveLength(1);
+
+    await actions.deleteAllData();
+    await waitForWrites();
+
+    expect([
+      ...notifier.getScheduledNotifications(),
+      ...notifier.getDeliveredNotifications(),
+    ]).toEqual([]);
+  });
+});
