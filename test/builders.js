@@ -3,6 +3,7 @@ import { createEmptyDay } from '../domain/days';
 import { advanceTimer } from '../domain/timer/advanceTimer';
 import { startDay } from '../domain/timer/commands';
 import { toDateKey } from '../utils/dateKeys';
+import { formatTime } from '../utils/format';
 
 /** A Monday. */
 export const TEST_DATE = '2027-01-11';
@@ -55,4 +56,18 @@ export function buildRun({ startTime = '09:00', untilTime = startTime, ...option
   const startMs = toTimeMs(startTime, options.date);
   const state = startDay(buildIdleState(options), startMs, `run-${toDateKey(startMs)}`);
   return advanceTimer(state, toTimeMs(untilTime, options.date));
+}
+
+/** Returns the phases of date as "Focus 09:00-09:25" in local time, for readable assertions. */
+export function listPhaseSpans(state, date = TEST_DATE) {
+  return state.days[date].phases.map(
+    ({ kind, startedAt, endsAt }) =>
+      `${kind} ${formatTime(startedAt, true)}-${formatTime(endsAt, true)}`,
+  );
+}
+
+/** Advances state to time and applies command(state, nowMs), as the store does. */
+export function applyAt(state, time, command) {
+  const nowMs = toTimeMs(time);
+  return command(advanceTimer(state, nowMs), nowMs);
 }

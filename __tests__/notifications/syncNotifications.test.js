@@ -1,0 +1,93 @@
+import { Permission } from '../../constants/notifications';
+import { toTimeMs } from '../../test/builders';
+import { flushAsyncWork, startStore, stopRunningStores } from '../../test/startStore';
+
+const FULL_DAY_NOTIFICATION_COUNT = 26;
+
+afterEach(stopRunningStores);
+
+async function startDay(app) {
+  await app.actions.startDay();
+  await flushAsyncWork();
+  return app;
+}
+
+async function enterForeground(app) {
+  app.appLifecycle.setActive(true);
+  await flushAsyncWork();
+}
+
+test('an unchanged plan makes no schedule call', async () => {
+  const app = await startDay(await startStore());
+  const schedule = jest.spyOn(app.notifier, 'schedule');
+
+  await enterForeground(app);
+
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+test('launch reschedules every notification', async () => {
+  const app = await startDay(await startStore());
+  const schedule = jest.spyOn(app.notifier, 'schedule');
+
+  await app.restart();
+
+  expect(schedule).toHaveBeenCalledTimes(FULL_DAY_NOTIFICATION_COUNT);
+});
+
+test.each(['schedule', 'getScheduledIds'])(
+  'a rejected %s is retried at the next sync',
+  async (method) => {
+    const app = await startStore();
+    jest.spyOn(app.notifier, method).mockRejectedValueOnce(new Error('Native call failed.'));
+    await startDay(app);
+
+    await enterForeground(app);
+
+    expect(app.notifier.getScheduledNotifications()).toHaveLength(FULL_DAY_NOTIFICATION_COUNT);
+  },
+);
+
+test('a notifier that never settles does not delay the timer', async () => {
+  const app = await startStore();
+  jest.spyOn(app.notifier, 'schedule').mockReturnValue(new Promise(() => {}));
+  await startDay(app);
+
+  await app.advanceTo('09:25');
+
+  expect(app.getState().timer.focusCount).toBe(1);
+});
+
+test('a pause during a sync leaves nothing pending', async () => {
+  const app = await startStore();
+  const { schedule } = app.notifier;
+  jest.spyOn(app.notifier, 'schedule').mockImplementationOnce((...parameters) => {
+    app.actions.pauseTimer();
+    return schedule(...parameters);
+  });
+
+  await startDay(app);
+
+  expect(app.notifier.getScheduledNotifications()).toEqual([]);
+});
+
+test('a new grant schedules the whole day on foreground', async () => {
+  const app = await startStore();
+  await app.restart(() => app.notifier.setPermission(Permission.DENIED));
+  await startDay(app);
+  app.notifier.setPermission(Permission.GRANTED);
+
+  await enterForeground(app);
+
+  expect(app.notifier.getScheduledNotifications()).toHaveLength(FULL_DAY_NOTIFICATION_COUNT);
+});
+
+test('delivered notifications are dismissed on foreground', async () => {
+  const app = await startDay(await startStore());
+  app.appLifecycle.setActive(false);
+  app.clock.setTime(toTimeMs('10:07'));
+
+  await enterForeground(app);
+
+  expect(app.notifier.getDeliveredNotifications()).toEqual([]);
+});
