@@ -16,14 +16,16 @@ import { CardText } from './CardText';
 /** Sizes are given for a card of this width and multiplied by scale. */
 const DESIGN_WIDTH = 360;
 const ASPECT_RATIO = 4 / 5;
+/** A longer habit name is set in smaller type. */
+const MAX_SHORT_NAME_LENGTH = 16;
 
 function Glow({ color }) {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id="glow" cx="100%" cy="0%" rx="95%" ry="70%" fx="100%" fy="0%">
-            <Stop offset={0} stopColor={color} stopOpacity={0.32} />
+          <RadialGradient id="glow" cx="100%" cy="0%" r="80%" fx="100%" fy="0%">
+            <Stop offset={0} stopColor={color} stopOpacity={0.3} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
@@ -33,8 +35,9 @@ function Glow({ color }) {
   );
 }
 
-function TopHabit({ row: { habit, streak }, label, scale }) {
+function FeaturedHabit({ row: { habit, streak }, label, scale }) {
   const { colors } = useTheme();
+  const nameVariant = habit.name.length > MAX_SHORT_NAME_LENGTH ? 'labelStrong' : 'bodyStrong';
   const streakStyle = {
     gap: spacing.xs * scale,
     paddingHorizontal: spacing.md * scale,
@@ -50,7 +53,7 @@ function TopHabit({ row: { habit, streak }, label, scale }) {
         <CardText variant="caption" tone="muted" scale={scale}>
           {label}
         </CardText>
-        <CardText variant={habit.name.length > 16 ? 'labelStrong' : 'bodyStrong'} scale={scale}>
+        <CardText variant={nameVariant} scale={scale}>
           {habit.name}
         </CardText>
       </View>
@@ -67,12 +70,15 @@ function TopHabit({ row: { habit, streak }, label, scale }) {
 }
 
 /** The shared image. Habit names are its only personal data: no category and no note. */
-export function ShareCard({ ref, statistics, todayKey, width }) {
+export function ShareCard({ ref, statistics, todayKey, maxWidth }) {
   const { colors } = useTheme();
-  const { filters, period, chart, topHabit } = statistics;
+  const { filters, period, chart, selectedRow, topHabit } = statistics;
   const { headline, details } = describeTotals(statistics);
+  // A fractional height would leave a blank row of pixels in the capture.
+  const width = maxWidth - (maxWidth % 4);
   const scale = width / DESIGN_WIDTH;
-  const habitColor = filters.habitId === null ? undefined : topHabit?.habit.colour;
+  const featuredRow = selectedRow ?? topHabit;
+  const habitColor = selectedRow?.habit.colour;
   const cardStyle = {
     width,
     height: width / ASPECT_RATIO,
@@ -94,7 +100,7 @@ export function ShareCard({ ref, statistics, todayKey, width }) {
           {formatRange(filters.range)}
         </CardText>
       </View>
-      <View style={{ marginVertical: spacing.xs * scale }}>
+      <View style={{ marginTop: spacing.xs * scale }}>
         <CardText variant="hero" scale={scale}>
           {headline}
         </CardText>
@@ -102,7 +108,7 @@ export function ShareCard({ ref, statistics, todayKey, width }) {
           {details}
         </CardText>
       </View>
-      <View style={styles.fill}>
+      <View style={[styles.fill, { gap: spacing.xs * scale }]}>
         <View style={styles.row}>
           <CardText variant="caption" tone="muted" scale={scale * 0.9} style={styles.fill}>
             {formatChartTitle(chart.unit)}
@@ -118,10 +124,10 @@ export function ShareCard({ ref, statistics, todayKey, width }) {
           scale={scale}
         />
       </View>
-      {topHabit && (
-        <TopHabit
-          row={topHabit}
-          label={filters.habitId === null ? 'Top habit' : 'Habit'}
+      {featuredRow && (
+        <FeaturedHabit
+          row={featuredRow}
+          label={selectedRow ? 'Habit' : 'Top habit'}
           scale={scale}
         />
       )}

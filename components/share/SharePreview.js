@@ -27,7 +27,7 @@ export function SharePreview({ statistics, todayKey, cardRef }) {
               ref={cardRef}
               statistics={statistics}
               todayKey={todayKey}
-              width={Math.min(availableWidth, MAX_CARD_WIDTH)}
+              maxWidth={Math.min(availableWidth, MAX_CARD_WIDTH)}
             />
           </ThemeProvider>
           <View style={[styles.outline, { borderColor: colors.divider }]} />

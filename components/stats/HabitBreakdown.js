@@ -5,8 +5,11 @@ import { spacing } from '../../design';
 import { formatCount, formatNumber } from '../../utils/format';
 import { EmojiTile, Icon, ListGroup, ProgressBar, Text, TextButton, Touchable } from '../ui';
 
+const CHEVRON_SIZE = 18;
 const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_PAGE = 15;
+/** Fewer remaining rows are shown at once instead of behind a button. */
+const MIN_HIDDEN_ROW_COUNT = 3;
 
 function describeRow({ habit, completionCount, streak }) {
   return [
@@ -70,14 +73,15 @@ function BreakdownRow({ row, maxCount, onOpenHabit }) {
       style={styles.row}
     >
       {content}
-      <Icon name="chevron-right" size={styles.chevronSpace.width} tone="muted" />
+      <Icon name="chevron-right" size={CHEVRON_SIZE} tone="muted" />
     </Touchable>
   );
 }
 
 /** rows are sorted by completionCount, highest first. */
 export function HabitBreakdown({ rows, onOpenHabit }) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const rowCount = rows.length - rowLimit < MIN_HIDDEN_ROW_COUNT ? rows.length : rowLimit;
   const nextPageCount = Math.min(rows.length - rowCount, ROWS_PER_PAGE);
 
   return (
@@ -94,7 +98,7 @@ export function HabitBreakdown({ rows, onOpenHabit }) {
         <TextButton
           label={`Show ${nextPageCount} more`}
           tone="secondary"
-          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+          onPress={() => setRowLimit(rowCount + ROWS_PER_PAGE)}
         />
       )}
     </ListGroup>
@@ -107,5 +111,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flex: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  chevronSpace: { width: 18 },
+  chevronSpace: { width: CHEVRON_SIZE },
 });

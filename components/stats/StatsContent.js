@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../design';
 import { hasHabitFilter } from '../../domain/stats/filters';
@@ -9,7 +10,9 @@ import { NoMatchState } from './StatsStates';
 import { TotalsGrid } from './TotalsGrid';
 
 export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, onOpenHabit }) {
-  const { filters, filterOptions, totals, chart, breakdown, period } = statistics;
+  const { filters, filterOptions, totals, chart, breakdown, selectedRow, period } = statistics;
+  // The cards below the chart start off screen, so they mount after the first frame.
+  const hasPainted = useDeferredValue(true, false);
   const hasNoMatch = hasHabitFilter(filters) && totals.completionCount === 0;
   const clearFilters = () => onChangeFilters({ habitId: null, category: null });
 
@@ -30,12 +33,14 @@ export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, o
           key={`${period.startKey}:${period.endKey}`}
           chart={chart}
           todayKey={source.todayKey}
-          color={filters.habitId === null ? undefined : breakdown[0].habit.colour}
+          color={selectedRow?.habit.colour}
           onOpenDay={onOpenDay}
         />
       )}
-      {breakdown.length > 0 && <HabitBreakdown rows={breakdown} onOpenHabit={onOpenHabit} />}
-      <FocusHeatmapCard source={source} onOpenDay={onOpenDay} />
+      {hasPainted && breakdown.length > 0 && (
+        <HabitBreakdown rows={breakdown} onOpenHabit={onOpenHabit} />
+      )}
+      {hasPainted && <FocusHeatmapCard source={source} onOpenDay={onOpenDay} />}
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function NoMatchState({ onClearFilters }) {
         icon="chart"
         tone="secondary"
         title="Nothing matches these filters"
-        message="No matching habit was done in this period."
+        message="Try a longer range or another habit."
         style={styles.noMatch}
       >
         <Button variant="secondary" label="Clear filters" onPress={onClearFilters} />

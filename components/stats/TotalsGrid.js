@@ -10,17 +10,14 @@ import { Icon, MetricTile, Text, TileGrid } from '../ui';
 /** The window width that one character of a tile's value needs at full size. */
 const WINDOW_WIDTH_PER_CHARACTER = 48;
 
-const TOTAL_TILES = [
-  { field: 'focusMinutes', icon: 'hourglass', tone: 'focus', label: 'Focus minutes' },
-  { field: 'sessionCount', icon: 'timer', tone: 'focus', label: 'Sessions' },
-  { field: 'completionCount', icon: 'circle-check', tone: 'success', label: 'Habits done' },
-];
+/** In a narrower window "Focus minutes" would wrap. */
+const MIN_FULL_LABEL_WIDTH = 360;
 
-function buildTotalTile({ field, ...tile }, { totals, changes, period }) {
+function describeTotal(field, { totals, changes, period }) {
   const detail = changes
     ? formatChange(changes[field])
     : `${formatAverage(totals[field] / countUnits(period, ChartUnit.DAY))} a day`;
-  return { ...tile, value: formatNumber(totals[field]), detail };
+  return { value: formatNumber(totals[field]), detail };
 }
 
 function buildStreakTile({ topStreak, bestStreak }) {
@@ -36,8 +33,26 @@ function buildStreakTile({ topStreak, bestStreak }) {
 
 export function TotalsGrid({ statistics }) {
   const { width } = useWindowDimensions();
+  const focusLabel = width < MIN_FULL_LABEL_WIDTH ? 'Focus mins' : 'Focus minutes';
   const tiles = [
-    ...TOTAL_TILES.map((tile) => buildTotalTile(tile, statistics)),
+    {
+      icon: 'hourglass',
+      tone: 'focus',
+      label: focusLabel,
+      ...describeTotal('focusMinutes', statistics),
+    },
+    {
+      icon: 'timer',
+      tone: 'focus',
+      label: 'Sessions',
+      ...describeTotal('sessionCount', statistics),
+    },
+    {
+      icon: 'circle-check',
+      tone: 'success',
+      label: 'Habits done',
+      ...describeTotal('completionCount', statistics),
+    },
     buildStreakTile(statistics),
   ];
   const hasLongValue = tiles.some((tile) => tile.value.length * WINDOW_WIDTH_PER_CHARACTER > width);

@@ -23,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${Math.floor(100 / options.length)}%` }]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
               <Text
@@ -43,7 +43,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.input },
-  target: { flexGrow: 1, minWidth: '25%', minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
     justifyContent: 'center',
     minHeight: 38,

@@ -56,8 +56,8 @@ function findTopStreak(rows) {
 
 /**
  * Returns every figure of Stats and the share card. A row is { habit, completionCount, streak };
- * all deleted habits share one row, which has no streak. changes is null for StatsRange.ALL, and
- * bestStreak is null unless the filters select one existing habit.
+ * all deleted habits share one row, which has no streak. changes is null for StatsRange.ALL.
+ * selectedRow and bestStreak belong to the habit of the habit filter, and are null without one.
  */
 export function calculateStatistics(
   { summaries, habits, todayKey, workingDays, firstWeekday },
@@ -79,8 +79,8 @@ export function calculateStatistics(
     }))
     .sort((first, second) => second.completionCount - first.completionCount);
   const breakdown = rows.filter((row) => row.completionCount > 0);
-  const selectedRow = rows.find(({ habit }) => habit.id === filters.habitId);
-  const hasBestStreak = selectedRow !== undefined && selectedRow.habit !== DELETED_HABIT;
+  const selectedRow = rows.find(({ habit }) => habit.id === filters.habitId) ?? null;
+  const hasBestStreak = selectedRow !== null && selectedRow.habit !== DELETED_HABIT;
 
   return {
     filters,
@@ -93,6 +93,7 @@ export function calculateStatistics(
         : subtractTotals(totals, countPeriod(getPreviousPeriod(period)).totals),
     chart: buildChart(period, firstWeekday, countPeriod),
     breakdown,
+    selectedRow,
     topHabit: breakdown.find((row) => row.habit !== DELETED_HABIT) ?? null,
     topStreak: findTopStreak(rows),
     bestStreak: hasBestStreak ? getBestStreak(summaries, filters.habitId, calendar) : null,
