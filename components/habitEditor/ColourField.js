@@ -21,10 +21,14 @@ export function ColourField({ control }) {
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => field.onChange(value)}
-              style={[styles.target, { borderColor: isSelected ? colors.text : 'transparent' }]}
+              style={styles.target}
             >
-              <View style={[styles.swatch, { backgroundColor: value }]}>
-                {isSelected && <Icon name="check" size={18} color="white" strokeWidth={2.5} />}
+              <View
+                style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}
+              >
+                <View style={[styles.swatch, { backgroundColor: value }]}>
+                  {isSelected && <Icon name="check" size={18} color="white" strokeWidth={2.5} />}
+                </View>
               </View>
             </Touchable>
           );
@@ -35,20 +39,9 @@ export function ColourField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  // On a 320-point screen the row extends into the margins, which keeps full-size touch targets.
-  row: {
-    width: '100%',
-    minWidth: HABIT_COLOURS.length * sizes.touchTarget,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
-  target: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    padding: 2,
-    borderWidth: 2,
-    borderRadius: radii.pill,
-  },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  // The negative margin fits seven full-size touch targets on a 320-point screen.
+  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 1, marginHorizontal: -2 },
+  ring: { flex: 1, padding: 2, borderWidth: 2, borderRadius: radii.pill },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

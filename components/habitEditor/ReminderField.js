@@ -1,42 +1,26 @@
 import { useController } from 'react-hook-form';
 import { DEFAULT_REMINDER_TIME, MAX_HABIT_REMINDERS } from '../../constants/habits';
-import { Permission } from '../../constants/notifications';
-import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
+import { PermissionBanner } from '../shared/PermissionBanner';
 import { TimeField } from '../shared/TimeField';
 import { Banner, ListGroup, ListRow, Switch } from '../ui';
 
 /** Explains why a reminder would not be delivered, with the action that fixes it. */
 function DeliveryNotice() {
-  const { deviceSettings } = useServices();
-  const actions = useActions();
-  const permission = useAppStore((state) => state.permission);
+  const { updateSettings } = useActions();
   const areHabitAlertsOn = useAppStore((state) => state.settings.habitAlerts);
 
-  if (!areHabitAlertsOn) {
-    return (
-      <Banner
-        icon="bell-off"
-        message="Habit reminders are off in Settings."
-        actionLabel="Turn on"
-        onAction={() => actions.updateSettings({ habitAlerts: true })}
-      />
-    );
-  }
-  if (permission === Permission.DENIED || permission === Permission.UNDETERMINED) {
-    const canPrompt = permission === Permission.UNDETERMINED;
-    return (
-      <Banner
-        icon="bell-off"
-        message="Notifications are off, so this reminder cannot reach you."
-        actionLabel={canPrompt ? 'Allow' : 'Open settings'}
-        onAction={() =>
-          canPrompt ? actions.requestPermission() : deviceSettings.openSystemSettings()
-        }
-      />
-    );
-  }
-  return null;
+  return areHabitAlertsOn ? (
+    <PermissionBanner message="No reminder will arrive." />
+  ) : (
+    <Banner
+      icon="bell-off"
+      title="Habit reminders are off"
+      message="No reminder will arrive."
+      actionLabel="Turn on"
+      onAction={() => updateSettings({ habitAlerts: true })}
+    />
+  );
 }
 
 function getSubtitle({ isAtLimit, isArchived, hasReminder }) {

@@ -59,7 +59,14 @@ export function DateCell({ date, color, onPress }) {
 
 const styles = StyleSheet.create({
   cell: { height: 46, alignItems: 'center', justifyContent: 'center' },
-  ring: { width: 41, height: 41, padding: 2, borderWidth: 1.5, borderRadius: radii.pill },
+  ring: {
+    width: '100%',
+    maxWidth: 42,
+    aspectRatio: 1,
+    padding: 2,
+    borderWidth: 1.5,
+    borderRadius: radii.pill,
+  },
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   // Near-black reaches 4.5:1 on every habit color in both themes; white does not.
   doneText: { color: palettes.dark.textInverse },

@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../design';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Card, Text } from '../ui';
 
-const MIN_FIGURE_WIDTH = 80;
-
 function Figure({ label, count, unit }) {
-  const { fontScale } = useTheme();
-
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${formatCount(count, unit)}`}
-      style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
+      style={styles.figure}
     >
-      <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit>
-        {formatNumber(count)}
-      </Text>
+      <Text variant="metric">{formatNumber(count)}</Text>
       <Text variant="caption" tone="secondary" align="center">
         {label}
       </Text>
@@ -40,8 +33,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.md,
+    gap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  figure: { flexGrow: 1, alignItems: 'center' },
+  figure: { flexGrow: 1, minWidth: 56, alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { spacing } from '../../design';
 import { contentColumnStyle, Text } from '../ui';
 import { ArchivedLink } from './ArchivedLink';
@@ -41,6 +42,11 @@ export function HabitList({ habits, isReordering, onMove }) {
     openSwipeableRef.current = swipeable;
   }, []);
 
+  const handleDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(closeOtherSwipeable, null);
+  }, [closeOtherSwipeable]);
+
   return (
     <ReorderableList
       data={habits}
@@ -57,6 +63,7 @@ export function HabitList({ habits, isReordering, onMove }) {
         </View>
       )}
       onReorder={onMove}
+      onDragStart={handleDragStart}
       onScrollBeginDrag={() => closeOtherSwipeable(null)}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}

@@ -33,9 +33,57 @@ function createActionProps({ row, index, isLast, onMove }) {
   };
 }
 
+function HabitCard({ habit, row, actionProps, isSwiped }) {
+  const dragProps = useDragProps();
+  // Releasing a swipe, or tapping an open row to close it, is not a press on its content.
+  const ignoreWhileSwiped = (onPress) => (isSwiped ? undefined : onPress);
+
+  return (
+    <RowCard habit={habit} onPress={ignoreWhileSwiped(row.openEditor)}>
+      <View style={styles.body}>
+        <Touchable
+          aria-label={`Edit ${habit.name}`}
+          pressedScale={1}
+          onPress={ignoreWhileSwiped(row.openEditor)}
+          style={styles.name}
+          {...dragProps}
+          {...actionProps}
+        >
+          <Text variant="bodyStrong" align="left">
+            {habit.name}
+          </Text>
+        </Touchable>
+        <Touchable
+          aria-label={`${habit.name} history, ${describeProgress(row)}`}
+          pressedScale={1}
+          onPress={ignoreWhileSwiped(row.openHistory)}
+          style={styles.progress}
+          {...dragProps}
+        >
+          <DotStrip statuses={row.recentStatuses} color={habit.colour} />
+          {row.streak > 0 && (
+            <View style={styles.streak}>
+              <Icon name="flame" size={13} tone="secondary" />
+              <Text variant="caption" tone="secondary">
+                {formatNumber(row.streak)}
+              </Text>
+            </View>
+          )}
+        </Touchable>
+      </View>
+      <CompletionCheckbox
+        label={`${habit.name} done today`}
+        isChecked={row.isDoneToday}
+        accessibilityHint={row.isDoneInBreakToday ? 'Opens today’s sessions' : undefined}
+        onPress={ignoreWhileSwiped(row.toggleToday)}
+      />
+    </RowCard>
+  );
+}
+
 export const HabitRow = memo(function HabitRow({ habit, index, isLast, onMove, onSwipeStart }) {
   const row = useHabitRow(habit);
-  const dragProps = useDragProps();
+  const actionProps = createActionProps({ row, index, isLast, onMove });
 
   return (
     <SwipeableRow
@@ -44,45 +92,9 @@ export const HabitRow = memo(function HabitRow({ habit, index, isLast, onMove, o
       onArchive={row.archiveHabit}
       onDelete={row.deleteHabit}
     >
-      <RowCard habit={habit} onPress={row.openEditor}>
-        <View style={styles.body}>
-          <Touchable
-            aria-label={`Edit ${habit.name}`}
-            pressedScale={1}
-            onPress={row.openEditor}
-            style={styles.name}
-            {...dragProps}
-            {...createActionProps({ row, index, isLast, onMove })}
-          >
-            <Text variant="bodyStrong" align="left">
-              {habit.name}
-            </Text>
-          </Touchable>
-          <Touchable
-            aria-label={`${habit.name} history, ${describeProgress(row)}`}
-            pressedScale={1}
-            onPress={row.openHistory}
-            style={styles.progress}
-            {...dragProps}
-          >
-            <DotStrip statuses={row.recentStatuses} color={habit.colour} />
-            {row.streak > 0 && (
-              <View style={styles.streak}>
-                <Icon name="flame" size={13} tone="secondary" />
-                <Text variant="caption" tone="secondary">
-                  {formatNumber(row.streak)}
-                </Text>
-              </View>
-            )}
-          </Touchable>
-        </View>
-        <CompletionCheckbox
-          label={`${habit.name} done today`}
-          isChecked={row.isDoneToday}
-          accessibilityHint={row.isDoneInBreakToday ? 'Opens today’s sessions' : undefined}
-          onPress={row.toggleToday}
-        />
-      </RowCard>
+      {(isSwiped) => (
+        <HabitCard habit={habit} row={row} actionProps={actionProps} isSwiped={isSwiped} />
+      )}
     </SwipeableRow>
   );
 });

@@ -7,6 +7,7 @@ import { Icon, Text, Touchable } from '../ui';
 
 const ACTIONS_WIDTH = 156;
 const MAX_LABEL_SCALE = 1.2;
+const SPRING_OPTIONS = { mass: 0.7 };
 
 function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress }) {
   return (
@@ -25,15 +26,16 @@ function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress })
 
 /**
  * Reveals Archive and Delete on a swipe to the left. The buttons are mounted only then, which keeps
- * closed rows cheap and the hidden buttons away from screen readers.
+ * closed rows cheap and the hidden buttons away from screen readers. children is a function of
+ * isSwiped, which is true from the start of a swipe until the row has closed.
  */
 export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, children }) {
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
-  const [areActionsMounted, setAreActionsMounted] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function handleSwipeStart() {
-    setAreActionsMounted(true);
+    setIsSwiped(true);
     onSwipeStart(swipeableRef.current);
   }
 
@@ -42,7 +44,7 @@ export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, chi
     onDelete();
   }
 
-  const actions = areActionsMounted && (
+  const actions = isSwiped && (
     <>
       <SwipeAction
         label="Archive"
@@ -66,14 +68,15 @@ export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, chi
   return (
     <Swipeable
       ref={swipeableRef}
+      animationOptions={SPRING_OPTIONS}
       overshootFriction={8}
       rightThreshold={ACTIONS_WIDTH / 4}
       containerStyle={styles.container}
       renderRightActions={() => <View style={styles.actions}>{actions}</View>}
       onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableClose={() => setAreActionsMounted(false)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

@@ -4,7 +4,7 @@ import { useActions, useAppStore } from '../../context/StoreContext';
 import { Banner } from '../ui';
 
 /** Offers the system prompt while it can still appear, and the system settings once it cannot. */
-export function PermissionBanner() {
+export function PermissionBanner({ message = 'Breaks will be silent.' }) {
   const { deviceSettings } = useServices();
   const { requestPermission } = useActions();
   const permission = useAppStore((state) => state.permission);
@@ -18,7 +18,7 @@ export function PermissionBanner() {
     <Banner
       icon="bell-off"
       title="Alerts are off"
-      message="Breaks will be silent."
+      message={message}
       actionLabel={canPrompt ? 'Turn on' : 'Open settings'}
       onAction={canPrompt ? requestPermission : () => deviceSettings.openSystemSettings()}
     />
