@@ -1,0 +1,28 @@
+const { expect } = require('./preview');
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+}
+
+/** Moves the preview clock to timeOfDay ("HH:mm" or "HH:mm:ss") on its current date. */
+function advanceTo(page, timeOfDay) {
+  return page.evaluate((time) => {
+    const { clock } = globalThis.previewServices;
+    const [hours, minutes, seconds = 0] = time.split(':').map(Number);
+    clock.setTime(new Date(clock.getNowMs()).setHours(hours, minutes, seconds, 0));
+  }, timeOfDay);
+}
+
+async function startDay(page) {
+  await pressButton(page, 'Start day');
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+}
+
+/** Answers the open "Done?" sheet and waits until it has closed. */
+async function answerBreak(page, answer) {
+  const sheet = page.getByRole('dialog', { name: 'Done?' });
+  await pressButton(sheet, answer);
+  await expect(sheet).toBeHidden();
+}
+
+module.exports = { advanceTo, answerBreak, pressButton, startDay };
