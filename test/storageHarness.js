@@ -1,3 +1,4 @@
+import { Permission } from '../constants/notifications';
 import { createStorageEntries } from '../storage/generations';
 import { createRepository } from '../storage/repository';
 import { createAppStore } from '../store/createAppStore';
@@ -85,6 +86,14 @@ export async function launchStore(storage, { time = '10:07', date = TEST_DATE } 
   await store.start();
   await waitForWrites();
   return { ...services, actions: store.actions, getState: store.getState };
+}
+
+export async function launchWithNotifications() {
+  const app = await launchStore(buildStorage());
+  app.notifier.setPermission(Permission.GRANTED);
+  await app.actions.refreshPermission();
+  await waitForWrites();
+  return app;
 }
 
 /** Returns storage and an array that receives a copy of its entries after every single write. */

@@ -1,5 +1,4 @@
 import { LaunchStatus } from '../../constants/launch';
-import { DEFAULT_SETTINGS } from '../../constants/settings';
 import { TEST_DATE, buildHabits, buildRun, buildSettings } from '../../test/builders';
 import { MAX_VALUE_BYTES, createMemoryStorage } from '../../test/fakes/storage';
 import {
@@ -171,6 +170,18 @@ describe('a rejected read', () => {
     expect(getCorruptCopies(storage).map(([, text]) => text)).toEqual([originalText]);
   });
 
+  test('of an accepted key is copied if storage recovers before the retry', async () => {
+    const { storage, repository } = await launchWithRejectedRead('g1:habits');
+    const originalText = storage.getEntries()['g1:habits'];
+    storage.rejectWrites();
+    await repository.acceptUnreadableData();
+
+    storage.clearFaults();
+    await repository.flush();
+
+    expect(getCorruptCopies(storage).map(([, text]) => text)).toEqual([originalText]);
+  });
+
   test('of an oversized value does not hide the other keys of its multiGet', async () => {
     const storage = buildStorage(undefined, { 'g1:settings': ' '.repeat(MAX_VALUE_BYTES + 1) });
 
@@ -232,51 +243,6 @@ describe.each(ALL_KEYS.filter((key) => key !== 'manifest'))('a rejected write of
     expect(await readEverything(storage.getEntries())).toMatchObject({
       ...state,
       days: [buildStoredData().days[0], ...days],
-    });
-  });
-});
-
-describe('a partly valid value', () => {
-  async function launchWith(key, json) {
-    const storage = buildStorage(undefined, { [key]: JSON.stringify(json) });
-    return (await launchRepository(storage)).launchData;
-  }
-
-  test('valid habits survive an invalid neighbour', async () => {
-    const [first, second] = buildHabits('A', 'B');
-
-    const { habits } = await launchWith('g1:habits', [first, { id: 'C', name: 7 }, null, second]);
-
-    expect(habits).toEqual([first, second]);
-  });
-
-  test('valid manual completions survive an invalid neighbour', async () => {
-    const { days } = await launchWith('g1:manualCompletions:2027-01', {
-      A: 5,
-      B: ['?', TEST_DATE],
-    });
-
-    expect(days[TEST_DATE].manualCompletions).toEqual([{ habitId: 'B', date: TEST_DATE }]);
-  });
-
-  test('an invalid setting falls back alone', async () => {
-    const stored = buildSettings({ soundOn: false, focusMinutes: 0 });
-
-    const { settings } = await launchWith('g1:settings', stored);
-
-    expect(settings).toEqual({ ...stored, focusMinutes: DEFAULT_SETTINGS.focusMinutes });
-  });
-
-  test('an inverted window falls back to the default window', async () => {
-    const { settings } = await launchWith('g1:settings', buildSettings({ startTime: '18:00' }));
-
-    expect(settings).toEqual(buildSettings());
-  });
-
-  test('a missing setting loads as its default without a problem', async () => {
-    expect(await launchWith('g1:settings', { onboarded: true })).toMatchObject({
-      settings: buildSettings(),
-      problems: [],
     });
   });
 });

@@ -15,6 +15,8 @@ export function createPartitionStore(services, generation) {
   const { storage } = services;
   const buffer = createWriteBuffer(storage, generation);
   const cache = new Map();
+  // The keys that a buffered write replaces although their read was rejected.
+  const unreadKeys = new Set();
 
   function createEntry(name, storedText) {
     const hasReadFailed = storedText === READ_FAILED;
@@ -69,6 +71,9 @@ export function createPartitionStore(services, generation) {
       const entry = cache.get(name);
       const text = encodePartition(name, value);
       if (entry.cause !== null || text !== (entry.text ?? encodePartition(name, entry.value))) {
+        if (entry.cause === ProblemCause.READ_FAILED) {
+          unreadKeys.add(entry.key);
+        }
         buffer.texts.set(name, text);
         cache.set(name, { ...entry, text, value, cause: null });
       }
@@ -100,7 +105,15 @@ export function createPartitionStore(services, generation) {
 
   async function commit() {
     await copyIfNeeded(cache.get(PartitionType.JOURNAL));
+    // A retry can run after storage has recovered, when these values are readable again.
+    for (const [key, text] of await readTexts(storage, [...unreadKeys])) {
+      if (typeof text === 'string') {
+        await saveCorruptCopy(services, key, text);
+        unreadKeys.delete(key);
+      }
+    }
     await buffer.commit();
+    unreadKeys.clear();
   }
 
   async function listNames() {
