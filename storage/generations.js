@@ -73,9 +73,7 @@ async function findUnusedGeneration(storage, activeGeneration) {
 }
 
 async function removeKeys(storage, keys) {
-  const isSettingsKey = (key) => parseStorageKey(key)?.name === PartitionType.SETTINGS;
-  const orderedKeys = [...keys.filter(isSettingsKey), ...keys.filter((key) => !isSettingsKey(key))];
-  await mapInBatches(orderedKeys, { batchSize: KEYS_PER_BATCH }, async (batch) => {
+  await mapInBatches(keys, { batchSize: KEYS_PER_BATCH }, async (batch) => {
     for (const key of batch) {
       await storage.removeItem(key);
     }

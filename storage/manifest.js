@@ -13,10 +13,7 @@ export function serializeManifest(activeGeneration, cleanup) {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, activeGeneration, cleanup });
 }
 
-/**
- * A restore writes settings last, and cleanup removes settings first, so the highest generation
- * with settings is complete.
- */
+/** A restore writes settings last, so the highest generation with settings is complete. */
 function inferActiveGeneration(keys) {
   const parsedKeys = keys.map(parseStorageKey).filter(Boolean);
   const settingsKeys = parsedKeys.filter(({ name }) => name === PartitionType.SETTINGS);

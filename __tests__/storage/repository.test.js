@@ -137,6 +137,30 @@ describe('saveChanges', () => {
     expect(saveStatuses).toEqual([true, false]);
   });
 
+  test('a save into a month whose read was rejected is completed by the retry', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    storage.rejectReads('2025-05');
+    repository.saveChanges({ days: [buildCompletedDay('2025-05-05')] });
+    await repository.flush();
+
+    storage.clearFaults();
+    await repository.flush();
+
+    expect((await readEverything(storage.getEntries())).days[0].date).toBe('2025-05-05');
+  });
+
+  test('a save between deleteAllData and the next launch is not written', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    await repository.deleteAllData();
+
+    repository.saveChanges(buildStoredData());
+    await repository.flush();
+
+    expect(storage.getEntries()).toEqual({});
+  });
+
   test('dispose stops the retries', async () => {
     const storage = buildStorage();
     const { repository } = await launchRepository(storage);
@@ -200,6 +224,26 @@ describe('summaries', () => {
     await repository.flush();
 
     expect(await loadOldSummary(storage)).toEqual(expectedSummary);
+  });
+
+  test('a save does not complete a missing month while a record cannot be read', async () => {
+    const storage = buildStorageWithoutSummaries();
+    const { repository } = await launchRepository(storage);
+    storage.rejectReads(`phases:${OLD_DATE}`);
+
+    repository.saveChanges({ days: [buildCompletedDay('2026-11-17')] });
+    await repository.flush();
+
+    expect(await loadOldSummary(storage)).toEqual(expectedSummary);
+  });
+
+  test('a summary that disagrees with today is repaired at launch', async () => {
+    const key = 'g1:dailySummaries:2027-01';
+    const storage = buildStorage(undefined, { [key]: '{"habitIds":[],"days":{}}' });
+
+    await launchRepository(storage);
+
+    expect(storage.getEntries()[key]).toBe(buildStorage().getEntries()[key]);
   });
 
   test('a summary that disagrees with a loaded day is repaired', async () => {

@@ -280,6 +280,15 @@ describe('the manifest', () => {
     });
   });
 
+  test('blocks a restore while neither it nor the key list can be read', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    storage.rejectReads('manifest');
+    jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('getAllKeys failed'));
+
+    await expect(repository.replaceAllData(buildStoredData())).rejects.toThrow('manifest');
+  });
+
   test('is written before the first data of a new installation', async () => {
     const storage = createMemoryStorage();
     const { repository } = await launchRepository(storage);
