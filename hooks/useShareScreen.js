@@ -1,6 +1,7 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { useGoBack } from './useGoBack';
 import { useStatistics } from './useStatistics';
 
 const CAPTURE_FAILURE = { title: 'The image could not be made', message: 'Nothing was shared.' };
@@ -18,7 +19,7 @@ function describeFailure(error, imageUri) {
 }
 
 export function useShareScreen() {
-  const router = useRouter();
+  const close = useGoBack('/stats');
   const { sharing, deviceSettings } = useServices();
   const { source, statistics } = useStatistics(useLocalSearchParams());
   const cardRef = useRef(null);
@@ -51,6 +52,6 @@ export function useShareScreen() {
     isSharing,
     failure,
     shareCard,
-    close: () => router.dismissTo('/stats'),
+    close,
   };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { SECOND_MS } from '../../constants/time';
 import { createEmptyDay } from '../../domain/days';
 import { buildHabits, buildRun, TEST_DATE } from '../../test/builders';
 import { createMemoryStorage } from '../../test/fakes/storage';
@@ -56,6 +57,63 @@ function tapDrawing(name, { x, y }) {
 function getStepper(label) {
   return within(screen.getByLabelText(label));
 }
+
+describe('acceptance checks', () => {
+  /** Starts the day with the habits Drink water and Read, and answers Done to breakCount breaks. */
+  async function completeBreaks(breakCount) {
+    const habits = buildHabits({ id: 'water', name: 'Drink water' }, { id: 'read', name: 'Read' });
+    const { advanceTo, advanceTime } = await renderApp({ time: `${TEST_DATE}T09:00`, habits });
+    await press('Start day');
+    for (const endTime of ['09:30', '10:00', '10:30', '11:55', '12:25'].slice(0, breakCount)) {
+      await advanceTo(endTime);
+      await press('Done');
+      await advanceTime(SECOND_MS);
+    }
+    await openTab('Stats');
+  }
+
+  async function deleteFromBreakdown(habitName) {
+    await press(new RegExp(`^${habitName}, \\d+ completion`));
+    await press('Edit');
+    await press('Delete');
+    await openTab('Stats');
+  }
+
+  test('9: a habit filter after 3 Done records shows 3 completions in the totals', async () => {
+    await completeBreaks(5);
+
+    await selectFilter('Habit', 'Drink water');
+
+    expect(getTile('Habits done')).toHaveAccessibleName(/^Habits done: 3,/);
+  });
+
+  test('9: a habit filter after 3 Done records shows 3 completions in the chart', async () => {
+    await completeBreaks(5);
+
+    await selectFilter('Habit', 'Drink water');
+
+    expect(screen.getByRole('img', { name: /^Completions/ })).toHaveAccessibleName(
+      'Completions per day. Mon 11 Jan: 3 completions.',
+    );
+  });
+
+  test('11: the completions of a deleted habit count under "Deleted habit"', async () => {
+    await completeBreaks(3);
+
+    await deleteFromBreakdown('Drink water');
+
+    expect(screen.getByLabelText('Deleted habit, 2 completions')).toBeOnTheScreen();
+  });
+
+  test('deleting the filtered habit resets the habit filter', async () => {
+    await completeBreaks(1);
+    await selectFilter('Habit', 'Drink water');
+
+    await deleteFromBreakdown('Drink water');
+
+    expect(screen.getByRole('button', { name: 'Habit: All habits' })).toBeOnTheScreen();
+  });
+});
 
 describe('states', () => {
   test('no records show the empty state', async () => {

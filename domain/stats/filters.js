@@ -1,5 +1,7 @@
 import { DELETED_HABIT } from '../../constants/habits';
 import { DEFAULT_STATS_FILTERS, StatsRange } from '../../constants/stats';
+import { listCategories } from '../habits/categories';
+import { listActiveHabits } from '../habits/habitList';
 import { getAllTimeTotal } from './monthIndex';
 
 // filters is { range: StatsRange, habitId, category }; null means all habits or all categories.
@@ -9,14 +11,13 @@ export function getFilterOptions(summaries, habits) {
   const habitIds = new Set(habits.map((habit) => habit.id));
   const completedHabitIds = Object.keys(getAllTimeTotal(summaries).completionCounts);
   const hasDeletedHabit = completedHabitIds.some((habitId) => !habitIds.has(habitId));
-  const categories = habits.map((habit) => habit.category).filter((category) => category !== null);
   return {
     habits: [
-      ...habits.filter((habit) => !habit.archived),
+      ...listActiveHabits(habits),
       ...habits.filter((habit) => habit.archived),
       ...(hasDeletedHabit ? [DELETED_HABIT] : []),
     ],
-    categories: [...new Set(categories)].sort((first, second) => first.localeCompare(second)),
+    categories: listCategories(habits),
   };
 }
 
