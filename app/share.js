@@ -3,14 +3,15 @@ import { Banner, Button, Screen, ScreenHeader } from '../components/ui';
 import { useShareScreen } from '../hooks/useShareScreen';
 
 export default function ShareScreen() {
-  const { statistics, todayKey, cardRef, isSharing, failure, shareCard, close } = useShareScreen();
+  const { statistics, todayKey, cardRef, isSharing, errorMessage, shareCard, close } =
+    useShareScreen();
 
   const footer = (
     <>
-      {failure && <Banner tone="danger" title={failure.title} message={failure.message} />}
+      {errorMessage && <Banner tone="danger" title={errorMessage} />}
       <Button
-        icon={failure ? 'rotate-ccw' : 'share'}
-        label={failure ? 'Retry' : 'Share'}
+        icon={errorMessage ? 'rotate-ccw' : 'share'}
+        label={errorMessage ? 'Retry' : 'Share'}
         busy={isSharing}
         disabled={statistics === null}
         onPress={shareCard}

@@ -4,18 +4,13 @@ import { useServices } from '../context/ServicesContext';
 import { useGoBack } from './useGoBack';
 import { useStatistics } from './useStatistics';
 
-const CAPTURE_FAILURE = { title: 'The image could not be made', message: 'Nothing was shared.' };
-const SHARE_FAILURE = { title: 'The share sheet did not open', message: 'Nothing was shared.' };
-const UNAVAILABLE_FAILURE = {
-  title: 'Sharing is not available',
-  message: 'You can take a screenshot of the card instead.',
-};
-
 function describeFailure(error, imageUri) {
   if (imageUri === null) {
-    return CAPTURE_FAILURE;
+    return 'The image could not be made';
   }
-  return error.code === 'SHARING_UNAVAILABLE' ? UNAVAILABLE_FAILURE : SHARE_FAILURE;
+  return error.code === 'SHARING_UNAVAILABLE'
+    ? 'Sharing is not available'
+    : 'The share sheet did not open';
 }
 
 export function useShareScreen() {
@@ -24,11 +19,11 @@ export function useShareScreen() {
   const { source, statistics } = useStatistics(useLocalSearchParams());
   const cardRef = useRef(null);
   const [isSharing, setIsSharing] = useState(false);
-  const [failure, setFailure] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
 
   async function shareCard() {
     setIsSharing(true);
-    setFailure(null);
+    setErrorMessage(null);
     let imageUri = null;
     try {
       imageUri = await sharing.captureCard(cardRef);
@@ -37,9 +32,9 @@ export function useShareScreen() {
         await sharing.shareImage(imageUri);
       }
     } catch (error) {
-      const nextFailure = describeFailure(error, imageUri);
-      setFailure(nextFailure);
-      deviceSettings.announce(nextFailure.title);
+      const message = describeFailure(error, imageUri);
+      setErrorMessage(message);
+      deviceSettings.announce(message);
     } finally {
       setIsSharing(false);
     }
@@ -50,7 +45,7 @@ export function useShareScreen() {
     todayKey: source.todayKey,
     cardRef,
     isSharing,
-    failure,
+    errorMessage,
     shareCard,
     close,
   };

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { DEFAULT_STATS_FILTERS } from '../constants/stats';
 import { useActions, useAppStore } from '../context/StoreContext';
-import { formatPeriod } from '../domain/stats/labels';
+import { formatRangeDates } from '../domain/stats/labels';
 import { hasHistory } from '../domain/stats/monthIndex';
 import { useStatistics } from './useStatistics';
 
@@ -28,7 +28,7 @@ export function useStatsScreen() {
     hasData,
     problems,
     reloadSummaries: loadSummaries,
-    periodLabel: hasData ? formatPeriod(statistics.period, source.todayKey) : null,
+    periodLabel: hasData ? formatRangeDates(statistics, source.todayKey) : null,
     updateFilters: (changes) => setRequestedFilters({ ...statistics.filters, ...changes }),
     openShare,
     openToday: () => router.navigate('/'),

@@ -5,7 +5,7 @@ import { radii, spacing } from '../../design';
 import {
   describeTotals,
   formatChartTitle,
-  formatPeriod,
+  formatRangeDates,
   formatRange,
 } from '../../domain/stats/labels';
 import { formatCount } from '../../utils/format';
@@ -37,7 +37,7 @@ function Glow({ color }) {
 
 function FeaturedHabit({ row: { habit, streak }, label, scale }) {
   const { colors } = useTheme();
-  const nameVariant = habit.name.length > MAX_SHORT_NAME_LENGTH ? 'labelStrong' : 'bodyStrong';
+  const nameType = habit.name.length > MAX_SHORT_NAME_LENGTH ? 'smallTitle' : 'title';
   const streakStyle = {
     gap: spacing.xs * scale,
     paddingHorizontal: spacing.md * scale,
@@ -50,17 +50,17 @@ function FeaturedHabit({ row: { habit, streak }, label, scale }) {
     <View style={[styles.row, { gap: spacing.md * scale }]}>
       <EmojiTile emoji={habit.icon} color={habit.colour} size={44 * scale} />
       <View style={styles.fill}>
-        <CardText variant="caption" tone="muted" scale={scale}>
+        <CardText type="caption" tone="muted" scale={scale}>
           {label}
         </CardText>
-        <CardText variant={nameVariant} scale={scale}>
+        <CardText type={nameType} scale={scale}>
           {habit.name}
         </CardText>
       </View>
       {streak > 0 && (
         <View style={[styles.row, streakStyle]}>
           <Icon name="flame" size={14 * scale} tone="focus" />
-          <CardText variant="captionStrong" scale={scale}>
+          <CardText type="smallTitle" scale={scale}>
             {formatCount(streak, 'day')}
           </CardText>
         </View>
@@ -72,7 +72,7 @@ function FeaturedHabit({ row: { habit, streak }, label, scale }) {
 /** The shared image. Habit names are its only personal data: no category and no note. */
 export function ShareCard({ ref, statistics, todayKey, maxWidth }) {
   const { colors } = useTheme();
-  const { filters, period, chart, selectedRow, topHabit } = statistics;
+  const { filters, chart, selectedRow, topHabit } = statistics;
   const { headline, details } = describeTotals(statistics);
   // A fractional height would leave a blank row of pixels in the capture.
   const width = maxWidth - (maxWidth % 4);
@@ -93,28 +93,28 @@ export function ShareCard({ ref, statistics, todayKey, maxWidth }) {
       <Glow color={habitColor ?? colors.focus} />
       <View style={[styles.row, { gap: spacing.sm * scale }]}>
         <BrandMark size={24 * scale} />
-        <CardText variant="bodyStrong" scale={scale} style={styles.fill}>
+        <CardText type="title" scale={scale} style={styles.fill}>
           Interlude
         </CardText>
-        <CardText variant="label" tone="secondary" scale={scale}>
+        <CardText type="body" tone="secondary" scale={scale}>
           {formatRange(filters.range)}
         </CardText>
       </View>
-      <View style={{ marginTop: spacing.xs * scale }}>
-        <CardText variant="hero" scale={scale}>
+      <View style={{ marginVertical: spacing.xs * scale }}>
+        <CardText type="headline" scale={scale}>
           {headline}
         </CardText>
-        <CardText variant="label" tone="secondary" scale={scale}>
+        <CardText type="body" tone="secondary" scale={scale}>
           {details}
         </CardText>
       </View>
       <View style={[styles.fill, { gap: spacing.xs * scale }]}>
         <View style={styles.row}>
-          <CardText variant="caption" tone="muted" scale={scale * 0.9} style={styles.fill}>
+          <CardText type="caption" tone="muted" scale={scale} style={styles.fill}>
             {formatChartTitle(chart.unit)}
           </CardText>
-          <CardText variant="caption" tone="muted" scale={scale * 0.9}>
-            {formatPeriod(period, todayKey)}
+          <CardText type="caption" tone="muted" scale={scale}>
+            {formatRangeDates(statistics, todayKey)}
           </CardText>
         </View>
         <BarChart

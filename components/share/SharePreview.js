@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing } from '../../design';
-import { Icon, Text } from '../ui';
+import { palettes, radii, sizes, spacing } from '../../design';
+import { Footnote } from '../shared/Footnote';
 import { ShareCard } from './ShareCard';
 
 const MAX_CARD_WIDTH = 480;
@@ -30,29 +30,25 @@ export function SharePreview({ statistics, todayKey, cardRef }) {
               maxWidth={Math.min(availableWidth, MAX_CARD_WIDTH)}
             />
           </ThemeProvider>
-          <View style={[styles.outline, { borderColor: colors.divider }]} />
+          <View style={styles.outline} />
         </View>
       )}
-      <View style={styles.note}>
-        <Icon name="lock" size={13} tone="muted" />
-        <Text variant="caption" tone="muted" style={styles.noteText}>
-          Only this image is shared.
-        </Text>
-      </View>
+      <Footnote centered icon="lock">
+        Only this image is shared.
+      </Footnote>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  frame: { overflow: 'hidden', borderRadius: radii.sheet },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },
   outline: {
     position: 'absolute',
     inset: 0,
     borderWidth: 1,
+    borderColor: palettes.dark.divider,
     borderRadius: radii.sheet,
     pointerEvents: 'none',
   },
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  noteText: { flexShrink: 1 },
 });

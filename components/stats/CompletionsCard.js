@@ -14,7 +14,7 @@ export function CompletionsCard({ chart, todayKey, color, onOpenDay }) {
   const { colors, fontScale, isMotionReduced } = useTheme();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { unit, bars, average } = chart;
-  const index = Math.min(selectedIndex ?? Infinity, bars.length - 1);
+  const index = selectedIndex ?? bars.length - 1;
 
   function describeBar(barIndex) {
     const bar = bars[barIndex];

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DELETED_HABIT } from '../../constants/habits';
+import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../design';
 import { formatCount, formatNumber } from '../../utils/format';
 import { EmojiTile, Icon, ListGroup, ProgressBar, Text, TextButton, Touchable } from '../ui';
 
 const CHEVRON_SIZE = 18;
+/** In a narrower row the count moves below the name. */
+const MIN_NAME_WIDTH = 80;
 const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_PAGE = 15;
 /** Fewer remaining rows are shown at once instead of behind a button. */
@@ -23,12 +26,17 @@ function describeRow({ habit, completionCount, streak }) {
 }
 
 function RowContent({ row: { habit, completionCount, streak }, maxCount }) {
+  const { fontScale } = useTheme();
+
   return (
     <>
       <EmojiTile emoji={habit.icon} color={habit.colour} />
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          >
             {habit.name}
             {habit.archived && (
               <Text variant="caption" tone="muted">
@@ -108,8 +116,8 @@ export function HabitBreakdown({ rows, onOpenHabit }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   body: { flex: 1, gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chevronSpace: { width: CHEVRON_SIZE },
 });

@@ -30,7 +30,7 @@ export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, o
       ) : (
         <CompletionsCard
           // Another period has other bars, so it starts without a selection.
-          key={`${period.startKey}:${period.endKey}`}
+          key={`${period.startKey}:${period.endKey}:${chart.bars.length}`}
           chart={chart}
           todayKey={source.todayKey}
           color={selectedRow?.habit.colour}

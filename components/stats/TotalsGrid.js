@@ -1,14 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { ChartUnit } from '../../constants/stats';
-import { spacing } from '../../design';
 import { hasHabitFilter } from '../../domain/stats/filters';
 import { formatAverage, formatChange } from '../../domain/stats/labels';
 import { countUnits } from '../../domain/stats/periods';
 import { formatCount, formatNumber } from '../../utils/format';
-import { Icon, MetricTile, Text, TileGrid } from '../ui';
-
-/** The window width that one character of a tile's value needs at full size. */
-const WINDOW_WIDTH_PER_CHARACTER = 48;
+import { Footnote } from '../shared/Footnote';
+import { MetricTile, TileGrid } from '../ui';
 
 /** In a narrower window "Focus minutes" would wrap. */
 const MIN_FULL_LABEL_WIDTH = 360;
@@ -55,28 +52,18 @@ export function TotalsGrid({ statistics }) {
     },
     buildStreakTile(statistics),
   ];
-  const hasLongValue = tiles.some((tile) => tile.value.length * WINDOW_WIDTH_PER_CHARACTER > width);
+  const longestValueLength = Math.max(...tiles.map((tile) => tile.value.length));
 
   return (
     <>
       <TileGrid>
         {tiles.map((tile) => (
-          <MetricTile key={tile.icon} compact={hasLongValue} {...tile} />
+          <MetricTile key={tile.icon} longestValueLength={longestValueLength} {...tile} />
         ))}
       </TileGrid>
       {hasHabitFilter(statistics.filters) && (
-        <View style={styles.note}>
-          <Icon name="info" size={14} tone="muted" />
-          <Text variant="caption" tone="muted" style={styles.noteText}>
-            Focus and sessions follow the range only.
-          </Text>
-        </View>
+        <Footnote icon="info">Focus and sessions follow the range only.</Footnote>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
-  noteText: { flexShrink: 1 },
-});

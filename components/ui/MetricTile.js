@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { LARGE_FONT_SCALE, spacing } from '../../design';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+/** The window width that one character of a value needs in a two-column grid. */
+const WINDOW_WIDTH_PER_CHARACTER = 48;
 
 /** Lays out tiles in two columns, or in one when the system text is large. */
 export function TileGrid({ children }) {
@@ -17,9 +20,28 @@ export function useTileStyle() {
   return { flexGrow: 1, flexBasis: fontScale > LARGE_FONT_SCALE ? '100%' : '40%' };
 }
 
-/** A labelled figure, for a TileGrid. tone colors the icon; compact fits a long value. */
-export function MetricTile({ icon, tone = 'secondary', label, value, detail, compact }) {
+function useValueVariant(valueLength) {
+  const { fontScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const isTooWide = valueLength * WINDOW_WIDTH_PER_CHARACTER * fontScale > width;
+
+  return isTooWide && fontScale <= LARGE_FONT_SCALE ? 'metricCompact' : 'metric';
+}
+
+/**
+ * A labelled figure, for a TileGrid. tone colors the icon. Tiles with the same longestValueLength
+ * shrink their values together when that many characters do not fit.
+ */
+export function MetricTile({
+  icon,
+  tone = 'secondary',
+  label,
+  value,
+  detail,
+  longestValueLength = 0,
+}) {
   const tileStyle = useTileStyle();
+  const valueVariant = useValueVariant(longestValueLength);
 
   return (
     <Card
@@ -34,7 +56,7 @@ export function MetricTile({ icon, tone = 'secondary', label, value, detail, com
           {label}
         </Text>
       </View>
-      <Text variant={compact ? 'metricCompact' : 'metric'}>{value}</Text>
+      <Text variant={valueVariant}>{value}</Text>
       {Boolean(detail) && (
         <Text variant="caption" tone="muted" numberOfLines={2}>
           {detail}

@@ -5,8 +5,8 @@ const MAX_BARS_WITH_VALUES = 7;
 const MAX_AXIS_LABEL_COUNT = 4;
 const BAR_WIDTH_RATIO = 0.76;
 const MIN_BAR_HEIGHT = 0.025;
-/** A label centered nearer to the left edge would overflow it. */
-const MIN_LABEL_CENTER = 0.07;
+/** A label centered nearer to the left edge would overflow the card's padding. */
+const MIN_LABEL_CENTER = 0.035;
 
 /** Rounds maxCount up to a round number whose half is a whole number. */
 function getScaleMaximum(maxCount) {

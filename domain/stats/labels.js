@@ -35,6 +35,13 @@ export function formatPeriod({ startKey, endKey }, todayKey) {
   return `${formatDate(startKey, pattern)} – ${formatDate(endKey, pattern)}`;
 }
 
+/** Returns the dates of a range; those of StatsRange.ALL as "Since 14 Jan 2017". */
+export function formatRangeDates({ filters, period }, todayKey) {
+  return filters.range === StatsRange.ALL
+    ? `Since ${formatDate(period.startKey, 'D MMM YYYY')}`
+    : formatPeriod(period, todayKey);
+}
+
 export function formatChartTitle(unit) {
   return `Completions per ${unit}`;
 }
@@ -63,6 +70,9 @@ export function formatAxisLabel(bar, chart) {
 
 /** Formats with one decimal below 100, and as a whole number otherwise. */
 export function formatAverage(average) {
+  if (average > 0 && average < 0.1) {
+    return 'Under 0.1';
+  }
   return formatNumber(average < 100 ? Math.round(average * 10) / 10 : Math.round(average));
 }
 

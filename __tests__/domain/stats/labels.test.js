@@ -1,5 +1,11 @@
-import { ChartUnit } from '../../../constants/stats';
-import { describeChart, formatAverage, formatPeriod } from '../../../domain/stats/labels';
+import { ChartUnit, DEFAULT_STATS_FILTERS } from '../../../constants/stats';
+import {
+  describeChart,
+  describeTotals,
+  formatAverage,
+  formatChange,
+  formatPeriod,
+} from '../../../domain/stats/labels';
 
 const TODAY_KEY = '2027-01-11';
 
@@ -14,10 +20,30 @@ test.each([
 
 test.each([
   [45 / 7, '6.4'],
+  [1 / 30, 'Under 0.1'],
   [3, '3'],
   [2608.6, '2,609'],
 ])('formatAverage formats %d as "%s"', (average, expectedText) => {
   expect(formatAverage(average)).toBe(expectedText);
+});
+
+test.each([
+  [1200, '+1,200 vs previous'],
+  [-3, '−3 vs previous'],
+  [0, 'No change'],
+])('formatChange formats %i as "%s"', (change, expectedText) => {
+  expect(formatChange(change)).toBe(expectedText);
+});
+
+test.each([
+  ['focus time', 90, null, '1h 30m'],
+  ['completions with a habit filter', 90, 'water', '4 done'],
+  ['completions without focus time', 0, null, '4 done'],
+])('describeTotals leads with %s', (_, focusMinutes, habitId, expectedHeadline) => {
+  const totals = { focusMinutes, sessionCount: 3, completionCount: 4 };
+  const filters = { ...DEFAULT_STATS_FILTERS, habitId };
+
+  expect(describeTotals({ totals, filters }).headline).toBe(expectedHeadline);
 });
 
 test('describeChart names the unit and every bar with a completion', () => {
