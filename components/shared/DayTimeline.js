@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PHASE_TONES } from '../../constants/timer';
 import { useTheme } from '../../context/ThemeContext';
-import { createTint, spacing, tintOpacity } from '../../design';
+import { createTint, tintOpacity } from '../../design';
 import { isFocus } from '../../domain/timer/phases';
 import { layOutTimeline } from '../../domain/timer/timeline';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -35,12 +35,11 @@ function Segment({ kind, offset, length, progress, gap }) {
 
 /** Ended phases and the time before progressMs are solid; the rest is tinted. */
 export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
-  const { colors } = useTheme();
   const formatTime = useTimeFormat();
   const { startMs, endMs, segments } = layOutTimeline(phases, dayWindow, progressMs);
   const axisLabels = [startMs, (startMs + endMs) / 2, endMs].map(formatTime);
   const sessionCount = formatCount(phases.filter(isFocus).length, 'focus session');
-  const gap = segments.length > MAX_SEGMENTS_WITH_WIDE_GAP ? 0.5 : 1.5;
+  const gap = segments.length > MAX_SEGMENTS_WITH_WIDE_GAP ? 0.5 : 1;
 
   return (
     <View
@@ -50,7 +49,6 @@ export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
       style={styles.timeline}
     >
       <View style={styles.track}>
-        <View style={[styles.baseline, { backgroundColor: colors.divider }]} />
         {segments.map(({ id, ...segment }) => (
           <Segment key={id} gap={gap} {...segment} />
         ))}
@@ -72,10 +70,9 @@ export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
 }
 
 const styles = StyleSheet.create({
-  timeline: { gap: spacing.xs },
-  track: { height: 26 },
-  baseline: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
-  slot: { position: 'absolute', top: 0, height: 22 },
+  timeline: { gap: 6 },
+  track: { height: 22 },
+  slot: { position: 'absolute', top: 0, bottom: 0 },
   segment: { flex: 1, minWidth: 1, borderRadius: 4, overflow: 'hidden' },
   fill: { height: '100%' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -10,7 +10,7 @@ export function DayOverview({ status, day }) {
     case DayStatus.ACTIVE:
       return <ActiveRun day={day} />;
     case DayStatus.IDLE:
-      return <IdleDay date={day.date} />;
+      return <IdleDay day={day} />;
     case DayStatus.DONE:
     case DayStatus.DONE_EARLY:
       return <FinishedDay day={day} canStartAgain={status === DayStatus.DONE_EARLY} />;

@@ -5,6 +5,7 @@ import { Button, Text } from '../ui';
 import { DayTotals } from './DayTotals';
 import { NextStartCard } from './NextStartCard';
 import { ProgressRing } from './ProgressRing';
+import { RemainingTimeCard } from './RemainingTimeCard';
 
 export function FinishedDay({ day, canStartAgain }) {
   const { startDay } = useActions();
@@ -16,7 +17,7 @@ export function FinishedDay({ day, canStartAgain }) {
       </ProgressRing>
       {canStartAgain && <Button label="Start again" icon="play" onPress={startDay} />}
       <DayTotals day={day} />
-      <NextStartCard finishedDay={day} />
+      {canStartAgain ? <RemainingTimeCard day={day} /> : <NextStartCard finishedDay={day} />}
     </>
   );
 }

@@ -24,7 +24,6 @@ export function ProgressRing({ tone, fraction, label, caption, footer, children 
   const circumference = 2 * Math.PI * circleProps.r;
 
   const arcProps = useAnimatedProps(() => ({
-    stroke: withTiming(color, TIMING),
     strokeDashoffset: withTiming(circumference * (1 - fraction), TIMING),
   }));
 
@@ -37,6 +36,7 @@ export function ProgressRing({ tone, fraction, label, caption, footer, children 
             <AnimatedCircle
               {...circleProps}
               animatedProps={arcProps}
+              stroke={color}
               strokeWidth={STROKE_WIDTH}
               strokeLinecap="round"
               strokeDasharray={[circumference, circumference]}

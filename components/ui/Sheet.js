@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -63,7 +63,15 @@ function SheetContent({
   const [hostWidth, setHostWidth] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + spacing.md;
+  const [isOpen, setIsOpen] = useState(false);
   useAndroidBackButton(onClose);
+
+  // The library locks the scroll position until the sheet has opened.
+  useEffect(() => {
+    if (isOpen && initialScrollOffset > 0) {
+      scrollRef.current.scrollTo({ y: initialScrollOffset });
+    }
+  }, [isOpen, initialScrollOffset]);
 
   const footerElement = footer && (
     <View
@@ -95,8 +103,7 @@ function SheetContent({
           handleComponent={SheetHandle}
           footerComponent={SheetFooter}
           onClose={onClose}
-          // The content cannot scroll until the sheet has opened.
-          onChange={() => scrollRef.current?.scrollTo({ y: initialScrollOffset })}
+          onChange={(index) => setIsOpen(index === 0)}
           style={{ marginHorizontal: Math.max(hostWidth - sizes.maxContentWidth, 0) / 2 }}
         >
           <BottomSheetScrollView ref={scrollRef}>

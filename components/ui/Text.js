@@ -3,7 +3,14 @@ import { useTheme } from '../../context/ThemeContext';
 import { getToneColor, maxFontScales, textStyles } from '../../design';
 
 /** variant is a key of textStyles. Set tabular on figures that change or align in columns. */
-export function Text({ variant = 'body', tone = 'primary', align, tabular, style, ...textProps }) {
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  align = 'left',
+  tabular,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
 
   return (

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { getActiveMs, getPlannedMs, hasEnded } from './phases';
 
 /** Paused time is left out as a gap before the segment, because a phase stores only its total. */
@@ -5,9 +6,12 @@ function getSegmentStartMs(phase) {
   return Date.parse(phase.endsAt) - (hasEnded(phase) ? getActiveMs(phase) : getPlannedMs(phase));
 }
 
-/** Returns the span of the phases of day, which must have at least one. */
-export function getRecordedWindow({ phases }) {
-  return { startMs: Date.parse(phases[0].startedAt), endMs: Date.parse(phases.at(-1).endsAt) };
+/** Returns the whole local hours that cover phases, which must not be empty. */
+export function getRecordedWindow(phases) {
+  return {
+    startMs: moment(phases[0].startedAt).startOf('hour').valueOf(),
+    endMs: moment(phases.at(-1).endsAt).subtract(1, 'ms').endOf('hour').valueOf() + 1,
+  };
 }
 
 /**

@@ -62,7 +62,7 @@ export function DayRecords({ day }) {
           <TimelineCard
             title={`${formatDuration(summarizeDay(day).focusMs)} of focus`}
             phases={day.phases}
-            dayWindow={getRecordedWindow(day)}
+            dayWindow={getRecordedWindow(day.phases)}
           />
           <CorrectableSessions day={day} sessions={sessions} />
         </>
