@@ -98,7 +98,7 @@ describe('Save a backup', () => {
     expect(screen.getByText('The file was not saved')).toBeOnTheScreen();
   });
 
-  test('a backup without unreadable history is reported as incomplete', async () => {
+  test('a backup that omits unreadable history is reported as incomplete', async () => {
     const app = await renderWithData();
     app.storage.rejectReads(`phases:${HISTORY_DATE}`);
 
@@ -122,7 +122,7 @@ describe('Restore a backup', () => {
   test('the preview shows the date, habit count and day count', async () => {
     await chooseBackup(await renderWithBackup());
 
-    expect(screen.getByText('11 Jan 2027, 10:00')).toBeOnTheScreen();
+    expect(screen.getByText('11 Jan 2027')).toBeOnTheScreen();
     expect(screen.getByText('2')).toBeOnTheScreen();
     expect(screen.getByText('1 day')).toBeOnTheScreen();
   });
@@ -170,6 +170,17 @@ describe('Restore a backup', () => {
     await app.press('Go to Today');
 
     expect(screen).toHavePathname('/');
+    expect((await readStoredData(app.storage)).habits).toEqual(expectedHabits);
+  });
+
+  test('a restore from the recovery screen brings back corrupt habits', async () => {
+    const app = await renderWithBackup();
+    const { habits: expectedHabits } = await readStoredData(app.storage);
+    await app.restartApp(0, { beforeLaunch: () => app.storage.setItem('g1:habits', '[{') });
+    await chooseBackup(app);
+
+    await app.pressAndWait('Restore this backup');
+
     expect((await readStoredData(app.storage)).habits).toEqual(expectedHabits);
   });
 

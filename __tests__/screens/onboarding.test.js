@@ -170,8 +170,11 @@ describe('unreadable data', () => {
     expect(screen).toHavePathname('/');
   });
 
-  test('Try again reports a read that still fails', async () => {
-    const { press } = await relaunchAfter(rejectHabitsRead);
+  test.each([
+    ['a rejected read', rejectHabitsRead],
+    ['corrupt JSON', corruptHabits],
+  ])('Try again reports %s that persists', async (_, injectFault) => {
+    const { press } = await relaunchAfter(injectFault);
 
     await press('Try again');
 

@@ -121,6 +121,20 @@ describe('session lengths', () => {
     expect(await readStoredSettings(storage)).toMatchObject({ focusMinutes: 30 });
   });
 
+  test('a later time change in Settings keeps the new length', async () => {
+    const { pickTime, press, storage } = await renderSettings();
+    await press(/^Session lengths/);
+    await press('Lengthen focus');
+    await press('Back');
+
+    await pickTime('Starts', '08:00');
+
+    expect(await readStoredSettings(storage)).toMatchObject({
+      startTime: '08:00',
+      focusMinutes: 30,
+    });
+  });
+
   test('a step past the limit is clamped', async () => {
     const { press, storage } = await renderLengths({ focusMinutes: 88 });
 
@@ -262,7 +276,7 @@ describe('failed save', () => {
   test('a rejected write shows a notice', async () => {
     await changeSettingWithFullDisk();
 
-    expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen();
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
   });
 
   test('Retry saves the change', async () => {

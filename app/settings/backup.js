@@ -3,6 +3,7 @@ import { useActions } from '../../context/StoreContext';
 
 const INTRO_STATUS = {
   icon: 'download',
+  tone: 'longBreak',
   title: 'Keep a copy of everything',
   message: 'Your data lives only on this phone. A backup brings it back, here or on a new one.',
 };

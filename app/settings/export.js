@@ -3,7 +3,8 @@ import { useActions } from '../../context/StoreContext';
 
 const INTRO_STATUS = {
   icon: 'file-spreadsheet',
-  title: 'Your history as a spreadsheet',
+  tone: 'longBreak',
+  title: 'Your history, row by row',
   message: 'A CSV file for Excel, Numbers or Sheets. It is not a backup and cannot be restored.',
 };
 
@@ -11,7 +12,7 @@ const SAVED_STATUS = { title: 'History exported', message: 'Open it in any sprea
 
 const CONTENTS = [
   { icon: 'timer', title: 'Every session and break', subtitle: 'Date, local times and outcome' },
-  { icon: 'sprout', title: 'The habits you did', subtitle: 'Name, category and done or skipped' },
+  { icon: 'sprout', title: 'The habits you did', subtitle: 'Name, category and result' },
 ];
 
 export default function ExportRoute() {

@@ -1,11 +1,13 @@
 import { WorkingDaysList } from '../../components/settings/WorkingDaysList';
-import { leaveScreen } from '../../components/shared/leaveScreen';
 import { SaveFailedBanner } from '../../components/shared/SaveFailedBanner';
 import { Screen, ScreenHeader } from '../../components/ui';
+import { useGoBack } from '../../hooks/useGoBack';
 
 export default function WorkingDaysRoute() {
+  const goBack = useGoBack('/settings');
+
   return (
-    <Screen header={<ScreenHeader title="Working days" onBack={leaveScreen} />}>
+    <Screen header={<ScreenHeader title="Working days" onBack={goBack} />}>
       <SaveFailedBanner />
       <WorkingDaysList />
     </Screen>

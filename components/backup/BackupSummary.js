@@ -22,7 +22,8 @@ export function BackupSummary({ preview }) {
       <ListRow
         icon="clock"
         title="Saved"
-        value={`${createdDate}, ${formatTime(createdAt, uses24HourClock)}`}
+        subtitle={`At ${formatTime(createdAt, uses24HourClock)}`}
+        value={createdDate}
       />
       <ListRow icon="sprout" title="Habits" value={formatNumber(habitCount)} />
       <ListRow

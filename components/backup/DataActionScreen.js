@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../design';
-import { leaveScreen } from '../shared/leaveScreen';
+import { useGoBack } from '../../hooks/useGoBack';
 import { EmptyState, ProgressBar, Screen, ScreenHeader, Text, useAndroidBackButton } from '../ui';
 
 function ignoreBackButton() {}
@@ -34,6 +34,7 @@ export function DataActionScreen({
   children,
 }) {
   const { deviceSettings } = useServices();
+  const goBack = useGoBack();
 
   // Every state shares one route, so a screen reader is not told of the change otherwise.
   useEffect(() => {
@@ -42,9 +43,9 @@ export function DataActionScreen({
 
   return (
     <Screen
-      header={canLeave && <ScreenHeader title={title} onBack={leaveScreen} />}
+      header={canLeave && <ScreenHeader title={title} onBack={goBack} />}
       footer={footer && <View style={styles.footer}>{footer}</View>}
-      contentStyle={!canLeave && styles.centered}
+      contentStyle={styles.content}
     >
       <Stack.Screen options={{ gestureEnabled: canLeave }} />
       <EmptyState {...status} style={styles.status} />
@@ -55,8 +56,8 @@ export function DataActionScreen({
 }
 
 const styles = StyleSheet.create({
-  centered: { justifyContent: 'center' },
-  status: { paddingTop: spacing.md },
+  content: { justifyContent: 'center' },
+  status: { paddingTop: 0 },
   progress: { gap: spacing.md, paddingHorizontal: spacing.xxxl },
   footer: { gap: spacing.xs },
 });

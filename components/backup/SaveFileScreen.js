@@ -1,7 +1,7 @@
 import { DataActionStatus, MAX_BACKUP_MEGABYTES } from '../../constants/backup';
 import { useDataAction } from '../../hooks/useDataAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Footnote } from '../shared/Footnote';
-import { leaveScreen } from '../shared/leaveScreen';
 import { Banner, Button, ListGroup, ListRow, Section } from '../ui';
 import { DataActionScreen } from './DataActionScreen';
 
@@ -20,11 +20,13 @@ function describeFailure({ status }) {
 }
 
 function SavedScreen({ title, savedStatus, result }) {
+  const goBack = useGoBack('/settings');
+
   return (
     <DataActionScreen
       title={title}
       status={{ icon: 'check', ...savedStatus }}
-      footer={<Button label="Done" onPress={leaveScreen} />}
+      footer={<Button label="Done" onPress={goBack} />}
     >
       <ListGroup>
         <ListRow icon="file" title={result.fileName} subtitle="In the folder you chose" />

@@ -15,13 +15,15 @@ function ExampleAlert({ title, body, time }) {
       <BrandMark size={32} />
       <View style={styles.alertText}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="label" tone="secondary">
-          {body}
-        </Text>
+        <View style={styles.alertDetails}>
+          <Text variant="label" tone="secondary">
+            {body}
+          </Text>
+          <Text variant="label" tone="muted">
+            {time}
+          </Text>
+        </View>
       </View>
-      <Text variant="caption" tone="muted" style={styles.alertTime}>
-        {time}
-      </Text>
     </Card>
   );
 }
@@ -64,13 +66,18 @@ export function PermissionStep({ schedule, onAllow, onDecline, onBack }) {
   );
 
   return (
-    <Screen header={<StepBackButton onPress={onBack} />} footer={footer}>
+    <Screen
+      header={<StepBackButton onPress={onBack} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       <View style={styles.introduction}>
         <Text role="heading" variant="display">
-          Put your phone down. We’ll keep the time.
+          {'Never miss\na break.'}
         </Text>
         <Text tone="secondary">
-          Interlude alerts you when a break starts and ends, even while your phone is locked.
+          Put your phone down. Interlude alerts you when a break starts and ends, even while it is
+          locked.
         </Text>
       </View>
       <ExampleAlerts schedule={schedule} />
@@ -82,9 +89,15 @@ export function PermissionStep({ schedule, onAllow, onDecline, onBack }) {
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   introduction: { gap: spacing.md, paddingVertical: spacing.xs },
   alerts: { gap: spacing.sm },
   alert: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   alertText: { flex: 1 },
-  alertTime: { alignSelf: 'flex-start', paddingTop: spacing.xxs },
+  alertDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

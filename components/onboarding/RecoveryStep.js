@@ -21,28 +21,28 @@ export function RecoveryStep({ onRestore, onContinue }) {
 
   return (
     <Screen>
-      <EmptyState
-        icon="triangle-alert"
-        tone="warning"
-        title="Some data could not be read"
-        message="Everything else is safe. If you continue without it, this is what changes."
-      />
-      <ListGroup>
-        {describeProblems(problems).map(({ icon, title, consequence }) => (
-          <ListRow
-            key={title}
-            icon={icon}
-            title={title}
-            titleVariant="bodyStrong"
-            subtitle={consequence}
-            style={styles.problem}
-          />
-        ))}
-      </ListGroup>
+      <View style={styles.explanation}>
+        <EmptyState
+          icon="triangle-alert"
+          tone="warning"
+          title="Some data could not be read"
+          message="Everything else is safe. If you continue without it, this is what changes."
+        />
+        <ListGroup>
+          {describeProblems(problems).map(({ icon, title, consequence }) => (
+            <ListRow
+              key={title}
+              icon={icon}
+              title={title}
+              titleVariant="bodyStrong"
+              subtitle={consequence}
+              style={styles.problem}
+            />
+          ))}
+        </ListGroup>
+      </View>
       <View style={styles.actions}>
-        {hasRetried && !isRetrying && (
-          <FieldError message="It still could not be read. Restarting your phone may help." />
-        )}
+        {hasRetried && !isRetrying && <FieldError message="It still could not be read." />}
         <Button label="Try again" icon="rotate-ccw" busy={isRetrying} onPress={retryLoad} />
         <Button label="Restore a backup" variant="secondary" onPress={onRestore} />
         <Button label="Continue without it" variant="plain" onPress={onContinue} />
@@ -53,5 +53,6 @@ export function RecoveryStep({ onRestore, onContinue }) {
 
 const styles = StyleSheet.create({
   problem: { paddingVertical: spacing.sm },
-  actions: { marginTop: 'auto', gap: spacing.sm },
+  explanation: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  actions: { gap: spacing.sm },
 });

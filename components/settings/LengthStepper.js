@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, spacing } from '../../design';
+import { radii, sizes, spacing } from '../../design';
 import { IconButton, ListRow, Text } from '../ui';
+
+const LARGE_FONT_SCALE = 1.1;
 
 /** A row that changes minutes by stepMinutes within limits. tone is the color of its phase. */
 export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onChange }) {
   const { colors, fontScale } = useTheme();
   const { deviceSettings } = useServices();
   const { min, max } = limits;
+  const isLargeText = fontScale > LARGE_FONT_SCALE;
 
   function changeMinutes(deltaMinutes) {
     const nextMinutes = Math.min(Math.max(minutes + deltaMinutes, min), max);
@@ -29,7 +32,7 @@ export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onCha
         align="center"
         tabular
         aria-label={`${title}, ${minutes} minutes`}
-        style={{ minWidth: 40 * fontScale }}
+        style={{ minWidth: sizes.touchTarget * fontScale }}
       >
         {minutes}
       </Text>
@@ -48,7 +51,8 @@ export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onCha
       title={title}
       titleVariant="bodyStrong"
       subtitle={`${min} to ${max} min`}
-      accessory={controls}
+      trailing={isLargeText && controls}
+      accessory={!isLargeText && controls}
       style={styles.row}
     />
   );

@@ -13,8 +13,8 @@ export function SaveFailedBanner({ style }) {
   return (
     <Banner
       tone="danger"
-      title="Changes not saved yet"
-      message="Your phone may be full. Keep Interlude open and free some space."
+      title="Not saved yet"
+      message="Free some space before you close the app."
       actionLabel="Retry"
       onAction={retrySave}
       style={style}

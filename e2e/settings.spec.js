@@ -1,0 +1,73 @@
+const { expect, openPreview, openTab, test } = require('./support/preview');
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+/** Returns the text of the all-time metric tiles. */
+async function readStats(page) {
+  await openTab(page, 'Stats');
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  const tiles = page.getByRole('group', {
+    name: /^(Focus minutes|Sessions|Habits done|Top streak)/,
+  });
+  await expect(tiles).toHaveCount(4);
+  return tiles.allInnerTexts();
+}
+
+/** Returns the path of the downloaded file. */
+async function saveBackup(page) {
+  await pressButton(page, 'Save a backup');
+  const downloadEvent = page.waitForEvent('download');
+  await pressButton(page, 'Choose a folder');
+  const download = await downloadEvent;
+  await pressButton(page, 'Done');
+  return download.path();
+}
+
+async function chooseBackup(page, file) {
+  await pressButton(page, 'Restore a backup');
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await (await fileChooserEvent).setFiles(file);
+}
+
+test('backup, Delete all data and restore give identical statistics', async ({ page }) => {
+  await openPreview(page, { fixture: 'one-year', time: '2027-01-11T08:00' });
+  const expectedStats = await readStats(page);
+  await openTab(page, 'Settings');
+  const backupPath = await saveBackup(page);
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete everything');
+  await expect(page.getByText('No account. Nothing is collected.')).toBeVisible();
+
+  await chooseBackup(page, backupPath);
+  await pressButton(page, 'Restore this backup');
+  await pressButton(page, 'Go to Today');
+
+  expect(await readStats(page)).toEqual(expectedStats);
+});
+
+test('a setting survives a reload', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Allow alerts');
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Sound' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+});
+
+test('corrupt habits in storage open the recovery screen', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Not now');
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await page.evaluate(() => globalThis.previewServices.storage.setItem('g1:habits', '[{'));
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Some data could not be read' })).toBeVisible();
+});
