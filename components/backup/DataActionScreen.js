@@ -45,18 +45,19 @@ export function DataActionScreen({
     <Screen
       header={canLeave && <ScreenHeader title={title} onBack={goBack} />}
       footer={footer && <View style={styles.footer}>{footer}</View>}
-      contentStyle={styles.content}
     >
       <Stack.Screen options={{ gestureEnabled: canLeave }} />
-      <EmptyState {...status} style={styles.status} />
-      {progress !== null && <Progress label={status.title} fraction={progress} />}
-      {children}
+      <View style={styles.content}>
+        <EmptyState {...status} style={styles.status} />
+        {progress !== null && <Progress label={status.title} fraction={progress} />}
+        {children}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   status: { paddingTop: 0 },
   progress: { gap: spacing.md, paddingHorizontal: spacing.xxxl },
   footer: { gap: spacing.xs },

@@ -66,30 +66,27 @@ export function PermissionStep({ schedule, onAllow, onDecline, onBack }) {
   );
 
   return (
-    <Screen
-      header={<StepBackButton onPress={onBack} />}
-      footer={footer}
-      contentStyle={styles.content}
-    >
-      <View style={styles.introduction}>
-        <Text role="heading" variant="display">
-          {'Never miss\na break.'}
-        </Text>
-        <Text tone="secondary">
-          Put your phone down. Interlude alerts you when a break starts and ends, even while it is
-          locked.
-        </Text>
+    <Screen header={<StepBackButton onPress={onBack} />} footer={footer}>
+      <View style={styles.content}>
+        <View style={styles.introduction}>
+          <Text role="heading" variant="display">
+            {'Never miss\na break.'}
+          </Text>
+          <Text tone="secondary">
+            Interlude alerts you when a break starts and ends, even while your phone is locked.
+          </Text>
+        </View>
+        <ExampleAlerts schedule={schedule} />
+        <Footnote icon="info">
+          Your phone will ask for permission next. You can choose which alerts you get in Settings.
+        </Footnote>
       </View>
-      <ExampleAlerts schedule={schedule} />
-      <Footnote icon="info">
-        Your phone will ask for permission next. You can choose which alerts you get in Settings.
-      </Footnote>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   introduction: { gap: spacing.md, paddingVertical: spacing.xs },
   alerts: { gap: spacing.sm },
   alert: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

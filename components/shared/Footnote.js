@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../design';
+import { useTheme } from '../../context/ThemeContext';
+import { textStyles } from '../../design';
 import { Icon, Text } from '../ui';
 
 /** Small muted text below a group or a button. */
 export function Footnote({ icon, centered = false, children }) {
+  const lineHeight = textStyles.caption.lineHeight * useTheme().fontScale;
+
   return (
     <View style={[styles.row, centered && styles.centered]}>
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, { height: lineHeight }]}>
           <Icon name={icon} size={14} tone="muted" />
         </View>
       )}
@@ -21,6 +24,6 @@ export function Footnote({ icon, centered = false, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   centered: { justifyContent: 'center' },
-  icon: { paddingTop: spacing.xxs },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });
