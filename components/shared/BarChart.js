@@ -13,6 +13,8 @@ const LABEL_HEIGHT = 22;
 const LABEL_WIDTH = 72;
 const DIGIT_WIDTH = 7;
 const MAX_BAR_RADIUS = 9;
+/** Divided among the bars, so that narrow bars have small corners. */
+const TOTAL_BAR_RADIUS = 64;
 const UNSELECTED_OPACITY = 0.35;
 
 const GROW_ANIMATION = {
@@ -43,9 +45,40 @@ function ChartLabel({ scale, isEmphasized = false, style, ...textProps }) {
   );
 }
 
+function GridLine({ height, label, gutterWidth, scale }) {
+  const { colors } = useTheme();
+  const labelPosition = { top: (-LABEL_HEIGHT * scale) / 2, right: -gutterWidth };
+
+  return (
+    <View
+      style={[styles.gridLine, { bottom: toPercentage(height), backgroundColor: colors.divider }]}
+    >
+      <ChartLabel scale={scale} align="right" style={labelPosition}>
+        {label}
+      </ChartLabel>
+    </View>
+  );
+}
+
+function BarLabels({ bar, isEmphasized, scale }) {
+  const offset = -LABEL_HEIGHT * scale;
+  const position = { left: toPercentage(bar.center), height: toPercentage(bar.height) };
+
+  return (
+    <View style={[styles.labelColumn, position]}>
+      <ChartLabel scale={scale} tone="secondary" style={{ top: offset }}>
+        {bar.valueLabel}
+      </ChartLabel>
+      <ChartLabel scale={scale} isEmphasized={isEmphasized} style={{ bottom: offset }}>
+        {bar.axisLabel}
+      </ChartLabel>
+    </View>
+  );
+}
+
 function Bars({ bars, color, selectedIndex, scale }) {
   const { colors } = useTheme();
-  const radius = Math.min(MAX_BAR_RADIUS, 64 / bars.length) * scale;
+  const radius = Math.min(MAX_BAR_RADIUS, TOTAL_BAR_RADIUS / bars.length) * scale;
 
   return (
     <Svg width="100%" height="100%">
@@ -67,11 +100,10 @@ function Bars({ bars, color, selectedIndex, scale }) {
 
 /** Fills its parent. scale multiplies the label size in place of the system text size. */
 export function BarChart({ chart, todayKey, color, scale, animated, selectedIndex, onSelect }) {
-  const { colors } = useTheme();
   const { bars, gridLines } = calculateChartLayout(chart);
-  const emphasizedIndex = selectedIndex ?? bars.length - 1;
-  const labelHeight = LABEL_HEIGHT * scale;
-  const gutterWidth = gridLines.length && (gridLines.at(-1).label.length + 1) * DIGIT_WIDTH * scale;
+  const emphasizedBar = bars.at(selectedIndex ?? -1);
+  const scaleLabel = gridLines.at(-1)?.label;
+  const gutterWidth = scaleLabel ? (scaleLabel.length + 1) * DIGIT_WIDTH * scale : 0;
 
   return (
     <TapSurface
@@ -79,50 +111,18 @@ export function BarChart({ chart, todayKey, color, scale, animated, selectedInde
       onTap={onSelect && (({ x }) => onSelect(Math.floor(x * bars.length)))}
       style={[styles.fill, { marginRight: gutterWidth }]}
     >
-      <View style={[styles.fill, { marginVertical: labelHeight }]}>
-        {gridLines.map(({ height, label }) => (
-          <View
-            key={height}
-            style={[
-              styles.gridLine,
-              { bottom: toPercentage(height), backgroundColor: colors.divider },
-            ]}
-          >
-            <ChartLabel
-              scale={scale}
-              align="right"
-              style={{ top: -labelHeight / 2, right: -gutterWidth }}
-            >
-              {label}
-            </ChartLabel>
-          </View>
+      <View style={[styles.fill, { marginVertical: LABEL_HEIGHT * scale }]}>
+        {gridLines.map((gridLine) => (
+          <GridLine key={gridLine.height} {...gridLine} gutterWidth={gutterWidth} scale={scale} />
         ))}
         <Animated.View style={[StyleSheet.absoluteFill, animated && GROW_ANIMATION]}>
           <Bars bars={bars} color={color} selectedIndex={selectedIndex} scale={scale} />
         </Animated.View>
-        {bars.map(
-          (bar, index) =>
-            (bar.valueLabel || bar.axisLabel) && (
-              <View
-                key={bar.key}
-                style={[
-                  styles.labelColumn,
-                  { left: toPercentage(bar.center), height: toPercentage(bar.height) },
-                ]}
-              >
-                <ChartLabel scale={scale} tone="secondary" style={{ top: -labelHeight }}>
-                  {bar.valueLabel}
-                </ChartLabel>
-                <ChartLabel
-                  scale={scale}
-                  isEmphasized={index === emphasizedIndex}
-                  style={{ bottom: -labelHeight }}
-                >
-                  {bar.axisLabel}
-                </ChartLabel>
-              </View>
-            ),
-        )}
+        {bars
+          .filter((bar) => bar.valueLabel || bar.axisLabel)
+          .map((bar) => (
+            <BarLabels key={bar.key} bar={bar} isEmphasized={bar === emphasizedBar} scale={scale} />
+          ))}
       </View>
     </TapSurface>
   );

@@ -44,7 +44,7 @@ function RowContent({ row: { habit, completionCount, streak }, maxCount }) {
               </Text>
             )}
           </Text>
-          <Text variant="labelStrong" tabular>
+          <Text variant="labelStrong" style={styles.count}>
             {formatNumber(completionCount)}
           </Text>
         </View>
@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1 },
+  count: { marginLeft: 'auto' },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chevronSpace: { width: CHEVRON_SIZE },
 });

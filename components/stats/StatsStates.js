@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../design';
 import { Button, Card, EmptyState, TileGrid, useTileStyle } from '../ui';
 
@@ -6,6 +7,7 @@ const TILE_KEYS = ['focus', 'sessions', 'completions', 'streak'];
 
 /** The outline of the loaded screen, so that the content appears without a jump. */
 export function StatsLoadingState() {
+  const { colors } = useTheme();
   const tileStyle = useTileStyle();
 
   return (
@@ -17,7 +19,9 @@ export function StatsLoadingState() {
           <Card key={key} style={[tileStyle, styles.tileSkeleton]} />
         ))}
       </TileGrid>
-      <Card style={styles.chartSkeleton} />
+      <Card style={styles.chartSkeleton}>
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
+      </Card>
     </View>
   );
 }
@@ -57,7 +61,7 @@ const styles = StyleSheet.create({
   rangeSkeleton: { height: 46, borderRadius: radii.input },
   filterSkeleton: { width: '70%', height: 36 },
   tileSkeleton: { height: 101 },
-  chartSkeleton: { height: 268 },
+  chartSkeleton: { height: 268, justifyContent: 'center' },
   empty: { marginVertical: 'auto' },
   noMatch: { paddingTop: spacing.sm, paddingBottom: 0 },
 });
