@@ -1,8 +1,6 @@
+const { chooseBackup, saveBackup } = require('./support/backup');
 const { expect, openPreview, openTab, test } = require('./support/preview');
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
+const { pressButton } = require('./support/today');
 
 /** Returns the text of the all-time metric tiles. */
 async function readStats(page) {
@@ -15,28 +13,12 @@ async function readStats(page) {
   return tiles.allInnerTexts();
 }
 
-/** Returns the path of the downloaded file. */
-async function saveBackup(page) {
-  await pressButton(page, 'Save a backup');
-  const downloadEvent = page.waitForEvent('download');
-  await pressButton(page, 'Choose a folder');
-  const download = await downloadEvent;
-  await pressButton(page, 'Done');
-  return download.path();
-}
-
-async function chooseBackup(page, file) {
-  await pressButton(page, 'Restore a backup');
-  const fileChooserEvent = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (await fileChooserEvent).setFiles(file);
-}
-
 test('backup, Delete all data and restore give identical statistics', async ({ page }) => {
   await openPreview(page, { fixture: 'one-year', time: '2027-01-11T08:00' });
   const expectedStats = await readStats(page);
   await openTab(page, 'Settings');
   const backupPath = await saveBackup(page);
+  await pressButton(page, 'Done');
   await pressButton(page, 'Delete all data');
   await pressButton(page, 'Delete everything');
   await expect(page.getByText('No account. Nothing is collected.')).toBeVisible();

@@ -4,7 +4,7 @@ const { openPreview } = require('../support/preview');
 const SETTLE_DURATION_MS = 900;
 
 /** Every screen state, as { name, query, prepare(page) }, for screenshots and accessibility checks. */
-const SCREEN_STATES = [...require('./today')];
+const SCREEN_STATES = [...require('./today'), ...require('./settings')];
 
 async function openScreenState(page, { query, prepare }, extraQuery) {
   await openPreview(page, { ...query, ...extraQuery });
