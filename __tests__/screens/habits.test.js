@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { CompletionCheckbox } from '../../components/habits/CompletionCheckbox';
 import { DAY_MS } from '../../constants/time';
 import { buildHabits, TEST_DATE } from '../../test/builders';
 import {
@@ -20,12 +21,10 @@ function renderHabits(options) {
   return renderApp({ route: '/habits', habits: buildHabits('A', 'B', 'C'), ...options });
 }
 
-function getNameButtons() {
-  return screen.queryAllByRole('button', { name: /^Edit / });
-}
-
 function getListedNames() {
-  return getNameButtons().map((button) => button.props.accessibilityLabel.replace('Edit ', ''));
+  return screen
+    .queryAllByRole('button', { name: /^Edit / })
+    .map((button) => button.props.accessibilityLabel.replace('Edit ', ''));
 }
 
 function getCheckbox(habitName) {
@@ -141,13 +140,16 @@ describe('completion', () => {
 
   test('a completion renders only its own row', async () => {
     await renderHabits();
-    // Each render of a row creates a new accessibilityActions array.
-    const listActionArrays = () => getNameButtons().map(({ props }) => props.accessibilityActions);
-    const initialArrays = listActionArrays();
+    // Each render of a row passes a new onPress function to its checkbox.
+    const listPressHandlers = () =>
+      screen.UNSAFE_getAllByType(CompletionCheckbox).map(({ props }) => props.onPress);
+    const initialHandlers = listPressHandlers();
 
     await press(getCheckbox('B'));
 
-    const wasRendered = listActionArrays().map((array, index) => array !== initialArrays[index]);
+    const wasRendered = listPressHandlers().map(
+      (handler, index) => handler !== initialHandlers[index],
+    );
     expect(wasRendered).toEqual([false, true, false]);
   });
 });

@@ -9,6 +9,7 @@ import { ArchivedLink } from './ArchivedLink';
 import { HabitRow } from './HabitRow';
 import { ReorderRow } from './ReorderRow';
 import { DRAG_DELAY_MS } from './RowCard';
+import { useDropHandlers } from './useDropHandlers';
 
 /** The list's pan waits until a row has been lifted, which leaves swipes and scrolling free. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
@@ -33,6 +34,7 @@ function ListFooter({ isReordering }) {
 export function HabitList({ habits, isReordering, onMove }) {
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
   const openSwipeableRef = useRef(null);
+  const { cellVersion, onDragEnd, onReorder } = useDropHandlers(onMove);
   const Row = isReordering ? ReorderRow : HabitRow;
 
   const closeOtherSwipeable = useCallback((swipeable) => {
@@ -50,7 +52,7 @@ export function HabitList({ habits, isReordering, onMove }) {
   return (
     <ReorderableList
       data={habits}
-      keyExtractor={(habit) => habit.id}
+      keyExtractor={(habit) => `${habit.id}:${cellVersion}`}
       renderItem={({ item, index }) => (
         <View style={styles.cell}>
           <Row
@@ -62,7 +64,8 @@ export function HabitList({ habits, isReordering, onMove }) {
           />
         </View>
       )}
-      onReorder={onMove}
+      onReorder={onReorder}
+      onDragEnd={onDragEnd}
       onDragStart={handleDragStart}
       onScrollBeginDrag={() => closeOtherSwipeable(null)}
       panGesture={panGesture}

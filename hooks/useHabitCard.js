@@ -1,17 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useShallow } from 'zustand/react/shallow';
 import { DateStatus } from '../constants/habits';
-import { useActions, useAppStore } from '../context/StoreContext';
+import { useAppStore } from '../context/StoreContext';
 import { isDoneInBreak, listRecentStatuses } from '../domain/habits/habitCalendar';
 import { getCurrentStreak } from '../domain/stats/streaks';
 import { useCompletionToggle } from './useCompletionToggle';
-import { useHabitDialogs } from './useHabitDialogs';
 
-/** Selects only the figures of habit, so that another habit's completion does not render the row. */
-export function useHabitRow(habit) {
+/** Selects only the figures of habit, so that another habit's completion does not render the card. */
+export function useHabitCard(habit) {
   const router = useRouter();
-  const actions = useActions();
-  const { confirmDelete } = useHabitDialogs();
   const toggleCompletion = useCompletionToggle(habit.id);
   const todayKey = useAppStore((state) => state.todayKey);
   const workingDays = useAppStore((state) => state.settings.workingDays);
@@ -32,11 +29,5 @@ export function useHabitRow(habit) {
     toggleToday: () => toggleCompletion(todayKey),
     openEditor: () => router.navigate(`/habit/${habit.id}/edit`),
     openHistory: () => router.navigate(`/habit/${habit.id}`),
-    archiveHabit: () => actions.archiveHabit(habit.id),
-    async deleteHabit() {
-      if (await confirmDelete(habit)) {
-        actions.deleteHabit(habit.id);
-      }
-    },
   };
 }
