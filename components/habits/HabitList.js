@@ -72,7 +72,8 @@ export function HabitList({ habits, isReordering, onMove }) {
       cellAnimations={CELL_ANIMATIONS}
       shouldUpdateActiveItem
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={20}
       windowSize={5}
       ListFooterComponent={<ListFooter isReordering={isReordering} />}
       contentContainerStyle={contentColumnStyle}
