@@ -8,7 +8,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatCount } from '../../utils/format';
 import { Text } from '../ui';
 
-const MAX_AXIS_FONT_SCALE = 1.4;
+const MAX_AXIS_FONT_SCALE = 1.2;
 const MAX_SEGMENTS_WITH_WIDE_GAP = 32;
 
 function Segment({ kind, offset, length, progress, gap }) {
@@ -33,11 +33,18 @@ function Segment({ kind, offset, length, progress, gap }) {
   );
 }
 
+function AxisLabel({ children }) {
+  return (
+    <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
+      {children}
+    </Text>
+  );
+}
+
 /** Ended phases and the time before progressMs are solid; the rest is tinted. */
 export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
   const formatTime = useTimeFormat();
-  const { startMs, endMs, segments } = layOutTimeline(phases, dayWindow, progressMs);
-  const axisLabels = [startMs, (startMs + endMs) / 2, endMs].map(formatTime);
+  const { startMs, endMs, middleTick, segments } = layOutTimeline(phases, dayWindow, progressMs);
   const sessionCount = formatCount(phases.filter(isFocus).length, 'focus session');
   const gap = segments.length > MAX_SEGMENTS_WITH_WIDE_GAP ? 0.5 : 1;
 
@@ -45,7 +52,7 @@ export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
     <View
       accessible
       role="img"
-      aria-label={`Timeline: ${sessionCount} between ${axisLabels[0]} and ${axisLabels[2]}`}
+      aria-label={`Timeline: ${sessionCount} between ${formatTime(startMs)} and ${formatTime(endMs)}`}
       style={styles.timeline}
     >
       <View style={styles.track}>
@@ -54,16 +61,13 @@ export function DayTimeline({ phases, dayWindow, progressMs = -Infinity }) {
         ))}
       </View>
       <View style={styles.axis}>
-        {axisLabels.map((label, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
-          >
-            {label}
-          </Text>
-        ))}
+        <AxisLabel>{formatTime(startMs)}</AxisLabel>
+        {middleTick && (
+          <View style={[styles.middleLabel, { left: `${(middleTick.offset - 0.5) * 100}%` }]}>
+            <AxisLabel>{formatTime(middleTick.timeMs)}</AxisLabel>
+          </View>
+        )}
+        <AxisLabel>{formatTime(endMs)}</AxisLabel>
       </View>
     </View>
   );
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, bottom: 0 },
   segment: { flex: 1, minWidth: 1, borderRadius: 4, overflow: 'hidden' },
   fill: { height: '100%' },
+  middleLabel: { position: 'absolute', width: '100%', alignItems: 'center' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

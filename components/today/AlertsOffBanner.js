@@ -1,26 +1,11 @@
-import { Permission } from '../../constants/notifications';
-import { useServices } from '../../context/ServicesContext';
-import { useActions, useAppStore } from '../../context/StoreContext';
-import { Banner } from '../ui';
+import { useAppStore } from '../../context/StoreContext';
+import { PermissionBanner } from '../shared/PermissionBanner';
 
+/** A missing permission is not reported to a user who has turned every alert off. */
 export function AlertsOffBanner() {
-  const { deviceSettings } = useServices();
-  const { requestPermission } = useActions();
-  const permission = useAppStore((state) => state.permission);
-  const expectsAlerts = useAppStore(({ settings }) => settings.breakAlerts || settings.habitAlerts);
-
-  if (!expectsAlerts || permission === null || permission === Permission.GRANTED) {
-    return null;
-  }
-
-  const isDenied = permission === Permission.DENIED;
-  return (
-    <Banner
-      icon="bell-off"
-      title="Alerts are off"
-      message="Breaks will be silent."
-      actionLabel={isDenied ? 'Open settings' : 'Turn on'}
-      onAction={isDenied ? () => deviceSettings.openSystemSettings() : requestPermission}
-    />
+  const expectsAlerts = useAppStore(
+    ({ settings }) => settings.breakAlerts || settings.habitAlerts || settings.dayStartReminder,
   );
+
+  return expectsAlerts && <PermissionBanner />;
 }

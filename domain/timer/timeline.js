@@ -1,5 +1,9 @@
 import moment from 'moment';
+import { HOUR_MS } from '../../constants/time';
 import { getActiveMs, getPlannedMs, hasEnded } from './phases';
+
+/** As a fraction of the axis. A tick further from the middle could touch an end label. */
+const MAX_MIDDLE_TICK_DEVIATION = 0.1;
 
 /** Paused time is left out as a gap before the segment, because a phase stores only its total. */
 function getSegmentStartMs(phase) {
@@ -12,6 +16,15 @@ export function getRecordedWindow(phases) {
     startMs: moment(phases[0].startedAt).startOf('hour').valueOf(),
     endMs: moment(phases.at(-1).endsAt).subtract(1, 'ms').endOf('hour').valueOf() + 1,
   };
+}
+
+/** Returns the whole local hour nearest to the middle of the axis, or null if none is near. */
+function getMiddleTick(startMs, endMs) {
+  const timeMs = moment((startMs + endMs + HOUR_MS) / 2)
+    .startOf('hour')
+    .valueOf();
+  const offset = (timeMs - startMs) / (endMs - startMs);
+  return Math.abs(offset - 0.5) <= MAX_MIDDLE_TICK_DEVIATION ? { timeMs, offset } : null;
 }
 
 /**
@@ -36,5 +49,5 @@ export function layOutTimeline(phases, dayWindow, progressMs) {
       progress: Math.min(Math.max(elapsedMs / durationMs, 0), 1),
     };
   });
-  return { startMs, endMs, segments };
+  return { startMs, endMs, middleTick: getMiddleTick(startMs, endMs), segments };
 }

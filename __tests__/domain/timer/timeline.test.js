@@ -38,3 +38,15 @@ test('the projection covers the whole day with autoStartFocus off', () => {
 
   expect(projectRemainingPhases(state, toTimeMs('09:00'))).toHaveLength(26);
 });
+
+test('the middle tick is the whole hour nearest to the middle', () => {
+  const dayWindow = { startMs: toTimeMs('09:00'), endMs: toTimeMs('17:15') };
+
+  expect(layOutTimeline([], dayWindow, 0).middleTick.timeMs).toBe(toTimeMs('13:00'));
+});
+
+test('an axis without a whole hour near its middle has no middle tick', () => {
+  const dayWindow = { startMs: toTimeMs('09:00'), endMs: toTimeMs('10:10') };
+
+  expect(layOutTimeline([], dayWindow, 0).middleTick).toBeNull();
+});
