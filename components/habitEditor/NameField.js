@@ -12,7 +12,7 @@ export function NameField({ control }) {
       name="name"
       label="Name"
       lengthLimit={MAX_NAME_LENGTH}
-      placeholder="Something small"
+      placeholder="Your habit"
       returnKeyType="done"
       leading={<EmojiTile emoji={icon} color={colour} size={52} />}
     />

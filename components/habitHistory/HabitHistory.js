@@ -63,7 +63,7 @@ export function HabitHistory({ habit, canEdit }) {
       <HistoryCalendar history={history} color={habit.colour} />
       <Text variant="label" tone="secondary" align="center">
         {history.totalCount === 0
-          ? 'No completions yet. Do it in your next break, or tap a day when you did it.'
+          ? 'No completions yet. Tap a day to add one, or wait for your next break.'
           : 'Tap a day to add or remove it. A day done in a break opens its sessions.'}
       </Text>
     </Screen>

@@ -36,6 +36,6 @@ export function YearGrid({ monthKeys, history, color, onSelect }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  month: { width: '33.33%', paddingHorizontal: spacing.md, paddingVertical: 10 },
+  month: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.md, paddingVertical: 10 },
   bar: { marginTop: spacing.xs },
 });

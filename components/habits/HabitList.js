@@ -12,7 +12,7 @@ import { DRAG_DELAY_MS } from './RowCard';
 import { useDropHandlers } from './useDropHandlers';
 
 /** The list's pan waits until a row has been lifted, which leaves swipes and scrolling free. */
-const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+const PAN_DELAY_MS = DRAG_DELAY_MS + 80;
 
 /** The default fades the dragged row, which would show the rows underneath through it. */
 const CELL_ANIMATIONS = { opacity: 1 };

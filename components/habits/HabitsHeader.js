@@ -63,6 +63,6 @@ export function HabitsHeader({ habitsScreen }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   categories: { marginTop: spacing.sm, marginBottom: -spacing.xs },
 });

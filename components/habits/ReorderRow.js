@@ -30,6 +30,6 @@ export const ReorderRow = memo(function ReorderRow({ habit, index, isLast, onMov
 });
 
 const styles = StyleSheet.create({
-  name: { flex: 1, paddingVertical: spacing.md },
+  name: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   buttons: { flexDirection: 'row', gap: 6 },
 });

@@ -6,7 +6,8 @@ import { radii, spacing } from '../../design';
 import { Icon, Text, Touchable } from '../ui';
 
 const ACTIONS_WIDTH = 156;
-const MAX_LABEL_SCALE = 1.2;
+/** Keeps part of the row visible on a 320-point screen with large text. */
+const MAX_ACTIONS_WIDTH = 232;
 const SPRING_OPTIONS = { mass: 0.7 };
 
 function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress }) {
@@ -17,7 +18,7 @@ function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress })
       style={[styles.action, { backgroundColor }]}
     >
       <Icon name={icon} tone={tone} />
-      <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text variant="captionStrong" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -30,7 +31,8 @@ function SwipeAction({ label, habitName, icon, tone, backgroundColor, onPress })
  * isSwiped, which is true from the start of a swipe until the row has closed.
  */
 export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, children }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const width = Math.min(ACTIONS_WIDTH * fontScale, MAX_ACTIONS_WIDTH);
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
@@ -72,7 +74,7 @@ export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, chi
       overshootFriction={8}
       rightThreshold={ACTIONS_WIDTH / 4}
       containerStyle={styles.container}
-      renderRightActions={() => <View style={styles.actions}>{actions}</View>}
+      renderRightActions={() => <View style={[styles.actions, { width }]}>{actions}</View>}
       onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsSwiped(false)}
     >
@@ -83,7 +85,7 @@ export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, chi
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  actions: { width: ACTIONS_WIDTH, flexDirection: 'row', gap: 6, paddingLeft: 6 },
+  actions: { flexDirection: 'row', gap: 6, paddingLeft: 6 },
   action: {
     flex: 1,
     alignItems: 'center',
