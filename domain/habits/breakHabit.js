@@ -38,7 +38,7 @@ export function createBreakReference(date, phase) {
 /** Stores habitResult on the break phaseId of date, provided that habitId is still its habit. */
 export function answerBreak(state, { date, phaseId, habitId }, habitResult) {
   const phase = state.days[date].phases.find(({ id }) => id === phaseId);
-  if (phase?.habitId !== habitId || phase.habitResult === habitResult) {
+  if (habitId === null || phase?.habitId !== habitId || phase.habitResult === habitResult) {
     return state;
   }
   return refreshBreakHabit(updatePhase(state, date, phaseId, { habitResult }));
