@@ -1,9 +1,9 @@
 import { toDayNumber } from '../../utils/dateKeys';
 import { memoizeBySource } from '../../utils/memoize';
 
-// A month index is { days, firstDateKey, lastDateKey, total }. days is [{ dateKey, dayNumber,
-// summary }] in chronological order, and total has the shape of a daily summary. A change to
-// summaries replaces one month, so only that month is indexed again.
+// A month index is { days, firstDateKey, lastDateKey, lastDay, total }. days is [{ dateKey,
+// summary }] in chronological order, lastDay is the day number of lastDateKey, and total has the
+// shape of a daily summary. A change to summaries replaces one month, so only it is indexed again.
 
 function sumSummaries(summaryList) {
   const completionCounts = {};
@@ -24,13 +24,10 @@ function sumSummaries(summaryList) {
 const getMonthIndex = memoizeBySource((monthSummaries) => {
   const dateKeys = Object.keys(monthSummaries).sort();
   return {
-    days: dateKeys.map((dateKey) => ({
-      dateKey,
-      dayNumber: toDayNumber(dateKey),
-      summary: monthSummaries[dateKey],
-    })),
+    days: dateKeys.map((dateKey) => ({ dateKey, summary: monthSummaries[dateKey] })),
     firstDateKey: dateKeys[0],
     lastDateKey: dateKeys.at(-1),
+    lastDay: toDayNumber(dateKeys.at(-1)),
     total: sumSummaries(Object.values(monthSummaries)),
   };
 });

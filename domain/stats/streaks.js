@@ -7,8 +7,6 @@ import { getMonthIndexes } from './monthIndex';
 // the last working day before the segment; an earlier segment joins it only if it reaches that
 // day. Days are day numbers. Segments are cached, so a ten-year streak is a sum of 120 values.
 
-const NO_SEGMENTS = [];
-
 function getPreviousWorkingDay(dayNumber, workingDays) {
   let previousDay = dayNumber - 1;
   while (previousDay > dayNumber - 7 && !workingDays.includes(toWeekday(previousDay))) {
@@ -20,7 +18,11 @@ function getPreviousWorkingDay(dayNumber, workingDays) {
 /** Returns { [habitId]: segments, latest first } for the days of month up to lastDay. */
 const getMonthSegments = memoizeBySource((month, lastDay, workingDays) => {
   const segmentsByHabit = {};
-  for (const { dayNumber, summary } of month.days.filter((day) => day.dayNumber <= lastDay)) {
+  for (const { dateKey, summary } of month.days) {
+    const dayNumber = toDayNumber(dateKey);
+    if (dayNumber > lastDay) {
+      break;
+    }
     const requiredDay = getPreviousWorkingDay(dayNumber, workingDays);
     for (const habitId in summary.completionCounts) {
       const segment = segmentsByHabit[habitId]?.[0];
@@ -36,26 +38,37 @@ const getMonthSegments = memoizeBySource((month, lastDay, workingDays) => {
   return segmentsByHabit;
 });
 
-/** Returns the segments of every month up to the day number today, latest month first. */
-const getSegmentsByMonth = memoizeBySource((summaries, today, workingDays) =>
+/**
+ * Returns { lastDay, listSegments(habitId) } for every month, latest first. A month's segments are
+ * calculated on first use, because most streaks end within the latest months.
+ */
+const listStreakMonths = memoizeBySource((summaries, today, workingDays) =>
   getMonthIndexes(summaries)
-    // Clamping keeps the cache key of a past month constant from one date to the next.
-    .map((month) =>
-      getMonthSegments(month, Math.min(today, month.days.at(-1).dayNumber), workingDays),
-    )
+    .map((month) => {
+      // Clamping keeps the cache key of a past month constant from one date to the next.
+      const lastDay = Math.min(today, month.lastDay);
+      let segmentsByHabit;
+      function listSegments(habitId) {
+        segmentsByHabit ??= getMonthSegments(month, lastDay, workingDays);
+        return segmentsByHabit[habitId] ?? [];
+      }
+      return { lastDay, listSegments };
+    })
     .reverse(),
 );
 
 const calculateCurrentStreak = memoizeBySource((summaries, habitId, today, workingDays) => {
   let streak = 0;
   let requiredDay = getPreviousWorkingDay(today, workingDays);
-  for (const segmentsByHabit of getSegmentsByMonth(summaries, today, workingDays)) {
-    for (const segment of segmentsByHabit[habitId] ?? NO_SEGMENTS) {
-      if (segment.lastDay < requiredDay) {
-        return streak;
+  for (const month of listStreakMonths(summaries, today, workingDays)) {
+    if (month.lastDay < requiredDay) {
+      break;
+    }
+    for (const segment of month.listSegments(habitId)) {
+      if (segment.lastDay >= requiredDay) {
+        streak += segment.dayCount;
+        requiredDay = segment.requiredDay;
       }
-      streak += segment.dayCount;
-      requiredDay = segment.requiredDay;
     }
   }
   return streak;
@@ -65,9 +78,9 @@ const calculateBestStreak = memoizeBySource((summaries, habitId, today, workingD
   let bestStreak = 0;
   let streak = 0;
   let requiredDay = today;
-  for (const segmentsByHabit of getSegmentsByMonth(summaries, today, workingDays)) {
-    for (const segment of segmentsByHabit[habitId] ?? NO_SEGMENTS) {
-      streak = segment.dayCount + (segment.lastDay < requiredDay ? 0 : streak);
+  for (const month of listStreakMonths(summaries, today, workingDays)) {
+    for (const segment of month.listSegments(habitId)) {
+      streak = segment.dayCount + (segment.lastDay >= requiredDay ? streak : 0);
       requiredDay = segment.requiredDay;
       bestStreak = Math.max(bestStreak, streak);
     }
