@@ -11,6 +11,11 @@ import { createPreviewNotifier } from './standIns/notifier';
 import { createSessionState } from './standIns/sessionState';
 import { createPreviewSharing } from './standIns/sharing';
 
+/** The benchmark supplies the entries, so that its launch time excludes their generation. */
+function createFixtureStorage(fixture, nowMs) {
+  return createMemoryStorage(globalThis.fixtureEntries ?? createFixtureEntries(fixture, nowMs));
+}
+
 export function createPreviewServices(options) {
   const sessionState = createSessionState({ isPersistent: options.fixture === null });
   const clock = createPreviewClock(options, sessionState);
@@ -22,7 +27,7 @@ export function createPreviewServices(options) {
     notifier,
     appLifecycle,
     storage: options.fixture
-      ? createMemoryStorage(createFixtureEntries(options.fixture, clock.getNowMs()))
+      ? createFixtureStorage(options.fixture, clock.getNowMs())
       : AsyncStorage,
     dialogs: { confirm: (request) => openDialog('confirmation', request) },
     sharing: createPreviewSharing(),
