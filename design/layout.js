@@ -12,3 +12,9 @@ export const sizes = {
 };
 
 export const durationsMs = { fast: 150, normal: 200, slow: 250 };
+
+/**
+ * For the growing child of a wrapping row. With flexShrink instead of maxWidth, Yoga sets its basis
+ * to 0, so the row squeezes the text and never wraps.
+ */
+export const wrappingTextStyle = { flexGrow: 1, maxWidth: '100%' };

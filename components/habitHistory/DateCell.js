@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   ring: {
     width: '100%',
     maxWidth: 42,
+    // Yoga applies aspectRatio before maxWidth.
+    maxHeight: 42,
     aspectRatio: 1,
     padding: 2,
     borderWidth: 1.5,

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../context/StoreContext';
 import { useTheme } from '../../context/ThemeContext';
-import { spacing } from '../../design';
+import { spacing, wrappingTextStyle } from '../../design';
 import { listArchivedHabits } from '../../domain/habits/habitList';
 import { getTotalCompletions } from '../../domain/stats/habitHistory';
 import { formatCount } from '../../utils/format';
@@ -80,8 +80,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   habit: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...wrappingTextStyle,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -37,11 +37,12 @@ export function HabitList({ habits, isReordering, onMove }) {
   const { cellVersion, onDragEnd, onReorder } = useDropHandlers(onMove);
   const Row = isReordering ? ReorderRow : HabitRow;
 
-  const closeOtherSwipeable = useCallback((swipeable) => {
-    if (openSwipeableRef.current !== swipeable) {
-      openSwipeableRef.current?.close();
+  const closeOtherSwipeable = useCallback((swipeableRef) => {
+    const previousRef = openSwipeableRef.current;
+    if (previousRef !== swipeableRef) {
+      previousRef?.current?.close();
     }
-    openSwipeableRef.current = swipeable;
+    openSwipeableRef.current = swipeableRef;
   }, []);
 
   const handleDragStart = useCallback(() => {

@@ -38,7 +38,8 @@ export function SwipeableRow({ habitName, onSwipeStart, onArchive, onDelete, chi
 
   function handleSwipeStart() {
     setIsSwiped(true);
-    onSwipeStart(swipeableRef.current);
+    // The ref, not its value: the library replaces the value on every render.
+    onSwipeStart(swipeableRef);
   }
 
   function handleDelete() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DELETED_HABIT } from '../../constants/habits';
 import { useTheme } from '../../context/ThemeContext';
-import { spacing } from '../../design';
+import { spacing, wrappingTextStyle } from '../../design';
 import { formatCount, formatNumber } from '../../utils/format';
 import { EmojiTile, Icon, ListGroup, ProgressBar, Text, TextButton, Touchable } from '../ui';
 
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   body: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: wrappingTextStyle,
   count: { marginLeft: 'auto' },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chevronSpace: { width: CHEVRON_SIZE },

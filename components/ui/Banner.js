@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { createTint, radii, spacing } from '../../design';
+import { createTint, radii, spacing, wrappingTextStyle } from '../../design';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  text: { ...wrappingTextStyle, paddingVertical: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { sizes, spacing } from '../../design';
+import { sizes, spacing, wrappingTextStyle } from '../../design';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  text: { ...wrappingTextStyle, paddingVertical: spacing.xs },
   value: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../design';
+import { spacing, wrappingTextStyle } from '../../design';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: wrappingTextStyle,
   stackedTitles: { flexBasis: 120 },
 });

@@ -8,18 +8,20 @@ export function Text({
   tone = 'primary',
   align = 'left',
   tabular,
+  maxFontSizeMultiplier = maxFontScales[variant],
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         textStyles[variant],
         { color: getToneColor(colors, tone), textAlign: align },
         (tabular || variant === 'countdown') && styles.tabular,
+        fontScale > maxFontSizeMultiplier && styles.naturalLineHeight,
         style,
       ]}
       {...textProps}
@@ -28,5 +30,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Android limits fontSize by maxFontSizeMultiplier, but scales lineHeight without a limit.
+  naturalLineHeight: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });
