@@ -9,9 +9,21 @@ import { ALL_WEEKDAYS } from '../constants/time';
 import { listActiveHabits } from '../domain/habits/habitList';
 import { getDailySummary } from '../domain/stats/dailySummaries';
 import { addDays, toDateKey } from '../utils/dateKeys';
+import { formatTime } from '../utils/format';
 import { getNextOccurrenceMs, toLocalTimeMs } from '../utils/timeOfDay';
 
 const DATED_REMINDER_DAY_OFFSETS = [1, 2, 3, 4, 5, 6, 7];
+
+/**
+ * The notifier repeats at the local time of fireAt, so this passes over a date on which daylight
+ * saving skips timeOfDay.
+ */
+function getRepeatStartMs(timeOfDay, weekdays, nowMs) {
+  const fireAt = getNextOccurrenceMs(timeOfDay, weekdays, nowMs);
+  return formatTime(fireAt, true) === timeOfDay
+    ? fireAt
+    : getNextOccurrenceMs(timeOfDay, weekdays, fireAt);
+}
 
 function createHabitReminder(habit) {
   return {
@@ -27,7 +39,7 @@ function createRepeatingReminder(habit, nowMs) {
   return {
     ...createHabitReminder(habit),
     id: `habit:${habit.id}`,
-    fireAt: getNextOccurrenceMs(habit.reminderTime, ALL_WEEKDAYS, nowMs),
+    fireAt: getRepeatStartMs(habit.reminderTime, ALL_WEEKDAYS, nowMs),
     repeat: Repeat.DAILY,
   };
 }
@@ -63,7 +75,7 @@ export function planHabitReminders({ settings, habits, summaries }, nowMs) {
 export function planDayStartReminders({ startTime, workingDays }, nowMs) {
   const createReminder = (id, weekdays, repeat) => ({
     id,
-    fireAt: getNextOccurrenceMs(startTime, weekdays, nowMs),
+    fireAt: getRepeatStartMs(startTime, weekdays, nowMs),
     title: 'Your working day is starting',
     body: 'Start your first focus session when you are ready',
     kind: AlertKind.REMINDER,

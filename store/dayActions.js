@@ -35,7 +35,11 @@ export function createDayActions({ commit, history, feedback }) {
       if (correctedState === state) {
         return state;
       }
-      const habits = rewindHabitUses(state.habits, correctedState.days[date], earlierUses);
+      const habits = rewindHabitUses(state.habits, {
+        day: state.days[date],
+        correctedDay: correctedState.days[date],
+        earlierUses,
+      });
       return clearUndo({ ...correctedState, habits });
     });
   }

@@ -44,14 +44,15 @@ export function createHistoryLoader({ store, repository }) {
     }));
   }
 
-  /** Maps each habit that was last used on date to its last use before that date, or null. */
+  /** Maps each habit id to its last use, or to the one before date if that use is on date. */
   async function findEarlierUses(date) {
     if (!store.getState().areSummariesLoaded) {
       await loadSummaries();
     }
     const { habits, days, summaries } = store.getState();
     let unresolvedHabits = listHabitsLastUsedInDay(habits, days[date]);
-    const earlierUses = new Map(unresolvedHabits.map(({ id }) => [id, null]));
+    const earlierUses = new Map(habits.map(({ id, lastUsedAt }) => [id, lastUsedAt]));
+    unresolvedHabits.forEach(({ id }) => earlierUses.set(id, null));
     const earlierDates = Object.values(summaries)
       .flatMap(Object.keys)
       .filter((summaryDate) => summaryDate < date)

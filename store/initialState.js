@@ -2,7 +2,7 @@ import { LaunchStatus } from '../constants/launch';
 import { DEFAULT_SETTINGS } from '../constants/settings';
 import { toDateKey } from '../utils/dateKeys';
 
-/** The state that derives from storage. A restore or "Delete all data" resets all of it. */
+/** The state that a restore or "Delete all data" resets. */
 export const EMPTY_DATA_STATE = {
   settings: DEFAULT_SETTINGS,
   habits: [],
@@ -18,6 +18,7 @@ export const EMPTY_DATA_STATE = {
   summaryProblems: [],
   /** The latest undoable action: { kind, expiresAtMs, ... }. */
   undo: null,
+  testAlertAtMs: null,
 };
 
 export function getUtcOffsetMinutes(timeMs) {
@@ -44,7 +45,6 @@ export function createInitialState(services) {
     isAppActive: services.appLifecycle.isActive(),
     /** null until it has been read. */
     permission: null,
-    testAlertAtMs: null,
     /** The topic of a tapped notification whose screen has not been opened yet. */
     openedTopic: null,
   };

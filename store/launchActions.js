@@ -39,6 +39,7 @@ export function createLaunchActions({ store, repository, services, commit, histo
       if (store.getState().launchStatus === LaunchStatus.UNREADABLE) {
         await repository.acceptUnreadableData();
         store.setState({ launchStatus: LaunchStatus.READY, launchProblems: [] });
+        commit(refreshBreakHabit);
       }
       commit((state, nowMs) => updateSettings(state, { ...schedule, onboarded: true }, nowMs));
       await history.loadDay(store.getState().todayKey);

@@ -1,24 +1,15 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import { DEFAULT_SETTINGS } from '../constants/settings';
 import { SECOND_MS } from '../constants/time';
 import { AppProviders } from '../context/AppProviders';
-import { createRepository } from '../storage/repository';
 import { toDateKey } from '../utils/dateKeys';
 import { toLocalTimeMs } from '../utils/timeOfDay';
+import { buildSettings } from './builders';
 import { createFakeServices } from './fakes/services';
 import { enterText, flushUpdates, openTab, pickTime, press } from './interactions';
+import { seedStorage } from './storedData';
 
 /** Long enough for every timeout in the app, such as that of Undo. */
 const MAX_TIMER_RUN_MS = 10 * SECOND_MS;
-
-async function seedStorage({ storage, clock }, records) {
-  const repository = createRepository({ storage, clock, onSaveStatus() {} });
-  await repository.loadLaunchData(toDateKey(clock.getNowMs()));
-  repository.saveChanges(records);
-  await repository.flush();
-  repository.dispose();
-  storage.clearLog();
-}
 
 async function launchApp(services, route) {
   function Providers({ children }) {
@@ -94,7 +85,7 @@ export async function renderApp({
     services.notifier.setPermission(permission);
   }
   if (!storage) {
-    const seededSettings = { ...DEFAULT_SETTINGS, onboarded, ...settings };
+    const seededSettings = buildSettings({ onboarded, ...settings });
     await seedStorage(services, { settings: seededSettings, habits, days, timer });
   }
   await launchApp(services, route);

@@ -1,7 +1,7 @@
-import { createRepository } from '../storage/repository';
 import { createAppStore } from '../store/createAppStore';
 import { buildSettings, TEST_DATE, toTimeMs } from './builders';
 import { createHeadlessFakeServices } from './fakes/headlessServices';
+import { seedStorage } from './storedData';
 
 const runningStores = new Set();
 
@@ -32,10 +32,7 @@ export async function startStore({ time = '09:00', date = TEST_DATE, settings, h
   stopRunningStores();
   jest.useFakeTimers({ now: toTimeMs(time, date) });
   const services = createHeadlessFakeServices();
-  const repository = createRepository({ ...services, onSaveStatus: () => {} });
-  await repository.loadLaunchData(date);
-  repository.saveChanges({ settings: buildSettings(settings), habits });
-  await repository.flush();
+  await seedStorage(services, { settings: buildSettings(settings), habits });
   let store = await launchStore(services);
 
   /** Jumps to 1 s before timeMs and runs that second, so that the ticker sees timeMs. */
@@ -60,7 +57,24 @@ export async function startStore({ time = '09:00', date = TEST_DATE, settings, h
       whileStopped?.();
       store = await launchStore(services);
     },
+
+    /** Stops the ticker and returns to real timers, which long storage tasks yield to. */
+    async stop() {
+      await flushAsyncWork();
+      stopRunningStores();
+      const nowMs = services.clock.getNowMs();
+      jest.useRealTimers();
+      jest.spyOn(services.clock, 'getNowMs').mockReturnValue(nowMs);
+    },
   };
   // Babel compiles object spread to Object.assign, which would read the actions getter only once.
   return Object.assign(controls, services);
+}
+
+/** Starts the store, starts the day, and runs it until untilTime on untilDate if one is given. */
+export async function startRun({ untilTime, untilDate, ...options } = {}) {
+  const app = await startStore(options);
+  await app.actions.startDay();
+  await (untilTime ? app.advanceTo(untilTime, untilDate) : flushAsyncWork());
+  return app;
 }

@@ -39,6 +39,17 @@ describe('rotation', () => {
     expect(listBreakHabitIds(app)).toEqual(['new']);
   });
 
+  test('habits rotate although the clock was set back to before their last use', async () => {
+    const lastUsedAt = '2028-01-01T09:00:00.000Z';
+    const app = await startFirstBreak(
+      buildHabits({ id: 'A', lastUsedAt }, { id: 'B', lastUsedAt }),
+    );
+
+    await app.advanceTo('10:25');
+
+    expect(listBreakHabitIds(app)).toEqual(['A', 'B', 'A']);
+  });
+
   test('an archived habit is not attached', async () => {
     const app = await startFirstBreak(buildHabits({ id: 'archived', archived: true }, 'B'));
 

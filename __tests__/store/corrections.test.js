@@ -84,6 +84,16 @@ describe('stopAfterSession', () => {
 
     expect(listLastUses(app)).toEqual(lastUses);
   });
+
+  test('it rewinds a use that was recorded while it read the history', async () => {
+    const app = await runUntil('09:59');
+
+    const correction = app.actions.stopAfterSession(TEST_DATE, getSessionId(app, 1));
+    app.clock.setTime(toTimeMs('10:00'));
+    await correction;
+
+    expect(listLastUses(app)).toEqual([toInstant('09:30'), null, null]);
+  });
 });
 
 describe('removeSession', () => {

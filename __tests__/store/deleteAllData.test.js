@@ -63,6 +63,16 @@ describe('deleteAllData', () => {
     expect(getState()).toMatchObject({ settings: { onboarded: false }, habits: [], timer: null });
   });
 
+  test('cancels a test alert', async () => {
+    const { actions, notifier } = await launchWithNotifications();
+    actions.sendTestAlert();
+
+    await actions.deleteAllData();
+    await waitForWrites();
+
+    expect(notifier.getScheduledNotifications()).toEqual([]);
+  });
+
   test('cancels pending notifications and dismisses delivered ones', async () => {
     const { actions, clock, notifier } = await launchWithNotifications();
     clock.setTime(toTimeMs('10:26'));

@@ -13,8 +13,14 @@ export function getNextHabit(habits) {
   return nextHabit;
 }
 
+/**
+ * Also clears every use after lastUsedAt. Such a use was recorded before the device clock was set
+ * back, and would exclude its habit from the rotation until that instant.
+ */
 export function recordHabitUse(habits, habitId, lastUsedAt) {
-  return updateRecord(habits, habitId, { lastUsedAt });
+  return updateRecord(habits, habitId, { lastUsedAt }).map((habit) =>
+    (habit.lastUsedAt ?? '') > lastUsedAt ? { ...habit, lastUsedAt: null } : habit,
+  );
 }
 
 /** Returns the end of the habit's last break in day, or null. */
@@ -31,13 +37,16 @@ export function listHabitsLastUsedInDay(habits, day) {
 }
 
 /**
- * Recalculates lastUsedAt after breaks were removed from day.
- * earlierUses maps each habit that was last used in day to its last use before day, or null.
+ * Recalculates lastUsedAt after correctedDay replaced day.
+ * earlierUses maps each habit id to its last use outside day, or null.
  */
-export function rewindHabitUses(habits, day, earlierUses) {
-  return habits.map((habit) =>
-    earlierUses.has(habit.id)
-      ? { ...habit, lastUsedAt: getLastUseInDay(day, habit.id) ?? earlierUses.get(habit.id) }
-      : habit,
-  );
+export function rewindHabitUses(habits, { day, correctedDay, earlierUses }) {
+  const affectedHabits = listHabitsLastUsedInDay(habits, day);
+  return habits.map((habit) => {
+    if (!affectedHabits.includes(habit)) {
+      return habit;
+    }
+    const lastUsedAt = getLastUseInDay(correctedDay, habit.id) ?? earlierUses.get(habit.id) ?? null;
+    return { ...habit, lastUsedAt };
+  });
 }

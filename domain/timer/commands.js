@@ -10,6 +10,7 @@ import {
   updateOpenRun,
   updateTimer,
 } from './openRun';
+import { getRemainingMs } from './phases';
 import { closePause, closeRun, finishPhase, startPhase } from './transitions';
 
 // Each command expects a state that is advanced to nowMs, and returns that state itself if the
@@ -74,8 +75,11 @@ export function pauseTimer(state, nowMs) {
   if (!isCountingDown(state)) {
     return state;
   }
+  const phase = getCurrentPhase(state);
+  // Derived from the countdown, because nowMs precedes the phase if the device clock was set back.
+  const pausedAtMs = Date.parse(phase.endsAt) - getRemainingMs(phase, null, nowMs);
   const pausedState = updateOpenRun(state, { state: RunState.PAUSED });
-  return updateTimer(pausedState, { paused: true, pausedAt: toIsoString(nowMs) });
+  return updateTimer(pausedState, { paused: true, pausedAt: toIsoString(pausedAtMs) });
 }
 
 export function resumeTimer(state, nowMs) {

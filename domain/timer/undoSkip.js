@@ -1,6 +1,5 @@
 import { updateDay, updateRecord } from '../days';
 import { refreshBreakHabit } from '../habits/breakHabit';
-import { recordHabitUse } from '../habits/rotation';
 import { advanceTimer } from './advanceTimer';
 import { getCurrentPhase, getOpenRun } from './openRun';
 
@@ -25,6 +24,6 @@ export function undoSkip(state, { timer, run, phase, habitLastUsedAt }, nowMs) {
     runs: updateRecord(day.runs, run.id, run),
     phases: [...day.phases.slice(0, phaseIndex), reopenedPhase],
   });
-  const habits = recordHabitUse(state.habits, phase.habitId, habitLastUsedAt);
+  const habits = updateRecord(state.habits, phase.habitId, { lastUsedAt: habitLastUsedAt });
   return advanceTimer(refreshBreakHabit({ ...restoredState, timer, habits }), nowMs);
 }

@@ -137,6 +137,12 @@ describe('a focus from 09:00 that is paused at 09:10', () => {
   });
 });
 
+test('a pause that starts with the clock set back never exceeds the time since the phase start', () => {
+  const paused = pauseTimer(buildRun(), toTimeMs('08:10'));
+
+  expect(listPhaseSpans(applyAt(paused, '09:12', resumeTimer))).toEqual(['Focus 09:00-09:37']);
+});
+
 describe('a pause near the end time', () => {
   test('resumed at 17:05, the focus completes at 17:10 and the run is Done', () => {
     const paused = applyAt(buildRun({ startTime: '16:30' }), '16:50', pauseTimer);
