@@ -1,22 +1,7 @@
 import { array, number, object, string } from 'yup';
-import { MIN_WINDOW_MINUTES, SESSION_LENGTH_LIMITS } from '../constants/settings';
+import { SESSION_LENGTH_LIMITS } from '../constants/settings';
 import { TIME_OF_DAY_PATTERN } from '../constants/time';
-import { toMinutesOfDay } from '../utils/timeOfDay';
-
-/** Returns the message for an invalid day window, or null. */
-export function getWindowError({ startTime, endTime, focusMinutes }) {
-  const windowMinutes = toMinutesOfDay(endTime) - toMinutesOfDay(startTime);
-  if (windowMinutes <= 0) {
-    return 'The end time must be later than the start time.';
-  }
-  if (windowMinutes < MIN_WINDOW_MINUTES) {
-    return `Your day must be at least ${MIN_WINDOW_MINUTES} minutes long.`;
-  }
-  if (windowMinutes < focusMinutes) {
-    return `Your day is too short for one ${focusMinutes}-minute focus session.`;
-  }
-  return null;
-}
+import { getWindowError } from './timer/dayWindow';
 
 function createLengthSchema({ min, max }) {
   const message = `Choose between ${min} and ${max} minutes.`;

@@ -2,7 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '../context/StoreContext';
-import { getWindowError, scheduleSchema } from '../domain/scheduleSchema';
+import { scheduleSchema } from '../domain/scheduleSchema';
+import { getWindowError } from '../domain/timer/dayWindow';
 
 const SCHEDULE_FIELDS = Object.keys(scheduleSchema.fields);
 

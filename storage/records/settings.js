@@ -1,6 +1,6 @@
 import { Appearance, DEFAULT_SETTINGS, SESSION_LENGTH_LIMITS } from '../../constants/settings';
 import { ALL_WEEKDAYS } from '../../constants/time';
-import { getWindowError } from '../../domain/scheduleSchema';
+import { getWindowError } from '../../domain/timer/dayWindow';
 import {
   INVALID,
   createEnumParser,
