@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createAppStore } from '../store/createAppStore';
 import { selectNeedsSummaries } from '../store/historyLoader';
@@ -9,20 +9,11 @@ const StoreContext = createContext(null);
 export function StoreProvider({ children }) {
   const services = useServices();
   const [store] = useState(() => createAppStore(services));
-  const needsSummaries = useStore(store, selectNeedsSummaries);
-  const dataVersion = useStore(store, (state) => state.dataVersion);
 
   useEffect(() => {
     store.start();
     return store.stop;
   }, [store]);
-
-  // The summaries grow with history, so they load after the first screen has rendered.
-  useEffect(() => {
-    if (needsSummaries) {
-      store.actions.loadSummaries();
-    }
-  }, [store, needsSummaries, dataVersion]);
 
   return <StoreContext value={store}>{children}</StoreContext>;
 }
@@ -38,4 +29,18 @@ export function useAppStore(selector) {
 
 export function useActions() {
   return useStoreApi().actions;
+}
+
+/** The summaries grow with history, so they load after the caller's first frame. */
+export function useSummaryLoading() {
+  const { loadSummaries } = useActions();
+  const needsSummaries = useAppStore(selectNeedsSummaries);
+  const dataVersion = useAppStore((state) => state.dataVersion);
+  const hasPainted = useDeferredValue(true, false);
+
+  useEffect(() => {
+    if (hasPainted && needsSummaries) {
+      loadSummaries();
+    }
+  }, [loadSummaries, hasPainted, needsSummaries, dataVersion]);
 }

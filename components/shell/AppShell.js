@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useServices } from '../../context/ServicesContext';
-import { useAppStore } from '../../context/StoreContext';
+import { useAppStore, useSummaryLoading } from '../../context/StoreContext';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { OverlayHost } from '../ui';
 
@@ -41,10 +41,11 @@ function ThemedRoot({ children }) {
   );
 }
 
-/** Applies the appearance setting to the app and the system, and hides the splash screen. */
+/** Applies the appearance setting, hides the splash screen and starts loading the summaries. */
 export function AppShell({ children }) {
   const { appLifecycle, deviceSettings } = useServices();
   const appearance = useAppStore((state) => state.settings.appearance);
+  useSummaryLoading();
 
   useEffect(() => {
     deviceSettings.setAppearance(appearance);
