@@ -1,39 +1,39 @@
-import { useDeferredValue } from 'react';
-import { View } from 'react-native';
-import { EmojiTile, Icon, ListRow, Sheet } from '../ui';
+import { EmojiTile, Icon, ListRow, Sheet, SheetList } from '../ui';
 
-/** Enough rows to fill the sheet; the others render after it has opened. */
-const INITIAL_ROW_COUNT = 16;
-
-function OptionList({ title, options, value, onSelect }) {
-  const rowCount = useDeferredValue(options.length, INITIAL_ROW_COUNT);
-
+function OptionRow({ option: { value, label, habit }, isSelected, onSelect }) {
   return (
-    <View role="radiogroup" aria-label={title}>
-      {options.slice(0, rowCount).map(({ value: optionValue, label, habit }) => (
-        <ListRow
-          key={optionValue ?? ''}
-          role="radio"
-          aria-label={habit?.archived ? `${label}, archived` : label}
-          aria-checked={optionValue === value}
-          leading={habit && <EmojiTile emoji={habit.icon} color={habit.colour} size={36} />}
-          title={label}
-          titleVariant={optionValue === value ? 'bodyStrong' : 'body'}
-          subtitle={habit?.archived ? 'Archived' : habit?.category}
-          accessory={optionValue === value && <Icon name="check" tone="success" />}
-          chevron={false}
-          onPress={() => onSelect(optionValue)}
-        />
-      ))}
-    </View>
+    <ListRow
+      role="radio"
+      aria-label={habit?.archived ? `${label}, archived` : label}
+      aria-checked={isSelected}
+      leading={habit && <EmojiTile emoji={habit.icon} color={habit.colour} size={36} />}
+      title={label}
+      titleVariant={isSelected ? 'bodyStrong' : 'body'}
+      subtitle={habit?.archived ? 'Archived' : habit?.category}
+      accessory={isSelected && <Icon name="check" tone="success" />}
+      chevron={false}
+      onPress={() => onSelect(value)}
+    />
   );
 }
 
 /** options is [{ value, label, habit? }]. */
-export function FilterSheet({ onClose, ...listProps }) {
+export function FilterSheet({ title, options, value, onSelect, onClose }) {
   return (
-    <Sheet title={listProps.title} onClose={onClose}>
-      <OptionList {...listProps} />
+    <Sheet title={title} onClose={onClose}>
+      <SheetList
+        role="radiogroup"
+        aria-label={title}
+        items={options}
+        renderItem={(option) => (
+          <OptionRow
+            key={option.value ?? ''}
+            option={option}
+            isSelected={option.value === value}
+            onSelect={onSelect}
+          />
+        )}
+      />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,6 +15,10 @@ import { useAndroidBackButton } from './useAndroidBackButton';
 // BottomSheet takes component types, and a new type would remount its subtree. The footer content
 // therefore arrives through a context.
 const FooterContext = createContext(null);
+const IsOpenContext = createContext(false);
+
+/** Enough rows to fill a sheet on a phone. */
+const INITIAL_ROW_COUNT = 14;
 
 function SheetFooter(footerProps) {
   return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
@@ -122,7 +126,7 @@ function SheetContent({
                   )}
                 </View>
               )}
-              {children}
+              <IsOpenContext value={isOpen}>{children}</IsOpenContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -142,6 +146,14 @@ export function Sheet(props) {
       <SheetContent {...props} />
     </Overlay>
   );
+}
+
+/** A list for a Sheet. The rows that start off screen mount after the sheet has opened. */
+export function SheetList({ items, renderItem, ...viewProps }) {
+  const isOpen = useDeferredValue(useContext(IsOpenContext));
+  const mountedItems = isOpen ? items : items.slice(0, INITIAL_ROW_COUNT);
+
+  return <View {...viewProps}>{mountedItems.map(renderItem)}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,7 @@ export { contentColumnStyle, Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { Section, SectionHeading } from './Section';
 export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
+export { Sheet, SheetList } from './Sheet';
 export { Snackbar } from './Snackbar';
 export { Switch, SwitchRow } from './Switch';
 export { Text } from './Text';

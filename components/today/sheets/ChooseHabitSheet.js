@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useActions, useAppStore } from '../../../context/StoreContext';
 import { listActiveHabits } from '../../../domain/habits/habitList';
 import { getNextHabit } from '../../../domain/habits/rotation';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { Button, EmptyState, Sheet } from '../../ui';
+import { Button, EmptyState, Sheet, SheetList } from '../../ui';
 import { HabitOption } from './HabitOption';
 
 /** Lets the user replace the habit of phase, the current short break. */
@@ -45,8 +44,11 @@ export function ChooseHabitSheet({ date, phase, onClose }) {
       initialScrollOffset={initialOffset}
       footer={<Button label="Go with this habit" onPress={onClose} />}
     >
-      <View role="radiogroup" aria-label="Habit for this break">
-        {habits.map((habit) => (
+      <SheetList
+        role="radiogroup"
+        aria-label="Habit for this break"
+        items={habits}
+        renderItem={(habit) => (
           <HabitOption
             key={habit.id}
             date={date}
@@ -56,8 +58,8 @@ export function ChooseHabitSheet({ date, phase, onClose }) {
             onSelect={chooseBreakHabit}
             onMeasureOffset={habit.id === initialHabitId ? setInitialOffset : undefined}
           />
-        ))}
-      </View>
+        )}
+      />
     </Sheet>
   );
 }

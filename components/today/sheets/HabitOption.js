@@ -5,25 +5,31 @@ import { useAppStore } from '../../../context/StoreContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { createTint, radii, spacing } from '../../../design';
 import { getLastCompletionDate } from '../../../domain/stats/habitHistory';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { addDays } from '../../../utils/dateKeys';
-import { formatDate, formatTime } from '../../../utils/format';
+import { formatDate } from '../../../utils/format';
 import { EmojiTile, Icon, Text, Touchable } from '../../ui';
 
-function describeLastCompletion(state, date, habitId) {
-  const doneBreak = state.days[date]?.phases.findLast(
-    (phase) => phase.habitId === habitId && phase.habitResult === HabitResult.DONE,
+function useLastCompletionLabel(date, habitId) {
+  const formatTime = useTimeFormat();
+  const todayKey = useAppStore((state) => state.todayKey);
+  const lastDate = useAppStore((state) => getLastCompletionDate(state.summaries, habitId));
+  const doneBreak = useAppStore((state) =>
+    state.days[date]?.phases.findLast(
+      (phase) => phase.habitId === habitId && phase.habitResult === HabitResult.DONE,
+    ),
   );
+
   if (doneBreak) {
-    return `Done at ${formatTime(doneBreak.startedAt, state.devicePreferences.uses24HourClock)}`;
+    return `Done at ${formatTime(doneBreak.startedAt)}`;
   }
-  const lastDate = getLastCompletionDate(state.summaries, habitId);
   if (lastDate === null) {
     return 'Not done yet';
   }
-  if (lastDate >= state.todayKey) {
+  if (lastDate >= todayKey) {
     return 'Done today';
   }
-  return lastDate === addDays(state.todayKey, -1)
+  return lastDate === addDays(todayKey, -1)
     ? 'Done yesterday'
     : `Done on ${formatDate(lastDate, 'D MMM')}`;
 }
@@ -37,7 +43,7 @@ export const HabitOption = memo(function HabitOption({
   onMeasureOffset,
 }) {
   const { colors } = useTheme();
-  const lastCompletion = useAppStore((state) => describeLastCompletion(state, date, habit.id));
+  const lastCompletion = useLastCompletionLabel(date, habit.id);
   const subtitle = isNextInRotation ? 'Next in rotation' : lastCompletion;
   const selectedStyle = {
     borderColor: colors.success,
