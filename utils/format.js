@@ -4,6 +4,8 @@ import { padTwoDigits, toDayNumber } from './dateKeys';
 import { toMinutesOfDay } from './timeOfDay';
 
 const RELATIVE_DATE_LABELS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+/** Shared, because toLocaleString builds a new format on every call on Hermes. */
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 function formatMinutesOfDay(minutesOfDay, uses24HourClock) {
   const hours = Math.floor(minutesOfDay / 60);
@@ -47,7 +49,7 @@ export function formatDuration(durationMs) {
 }
 
 export function formatNumber(value) {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Formats as "1 session" or "1,300 sessions". */

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { addDays, getWeekday, toDateKey } from './dateKeys';
 
 // A time of day is a local wall-clock time, "HH:mm".
@@ -10,7 +9,8 @@ export function toMinutesOfDay(timeOfDay) {
 
 /** Returns the instant at which timeOfDay occurs on dateKey in the device's current time zone. */
 export function toLocalTimeMs(dateKey, timeOfDay) {
-  return moment(`${dateKey}T${timeOfDay}`).valueOf();
+  const [year, month, day] = dateKey.split('-').map(Number);
+  return new Date(year, month - 1, day, 0, toMinutesOfDay(timeOfDay)).getTime();
 }
 
 /** Returns the first instant after nowMs at which timeOfDay occurs on one of weekdays. */
