@@ -1,10 +1,8 @@
-import * as fc from 'fast-check';
-import { ALL_WEEKDAYS, MINUTE_MS, SECOND_MS } from '../constants/time';
-import { HabitResult } from '../constants/timer';
+import { BreakPrompt } from '../constants/timer';
 import { createBreakReference } from '../domain/habits/breakHabit';
+import { isShortBreak } from '../domain/timer/phases';
 import { listSessions } from '../domain/timer/sessions';
 import { addDays } from '../utils/dateKeys';
-import { flushAsyncWork } from './startStore';
 
 const NEW_HABIT_FIELDS = {
   name: 'New habit',
@@ -12,121 +10,107 @@ const NEW_HABIT_FIELDS = {
   colour: '#2F9E73',
   category: null,
   note: '',
-  reminderTime: null,
+  reminderTime: '15:00',
 };
+const UNDO_DELAY_MS = 3000;
 
-export const settingsArbitrary = fc.record(
-  {
-    endTime: fc.constantFrom('11:00', '17:00', '23:59'),
-    autoStartFocus: fc.boolean(),
-    focusMinutes: fc.integer({ min: 10, max: 90 }),
-    shortBreakMinutes: fc.integer({ min: 3, max: 15 }),
-    longBreakMinutes: fc.integer({ min: 10, max: 60 }),
-    workingDays: fc.subarray(ALL_WEEKDAYS, { minLength: 1 }),
-    skipRemindersOnceDone: fc.boolean(),
-    dayStartReminder: fc.boolean(),
-  },
-  { requiredKeys: [] },
-);
-
-function pickItem(items, index) {
+function selectItem(items, index) {
   return items[index % items.length];
 }
 
-function applyToHabit(actionName) {
-  return (app, { index }) => {
-    const habit = pickItem(app.getState().habits, index);
-    return habit && app.actions[actionName](habit.id);
+/** Returns one of the loaded days that have phases, the latest one most often. */
+function selectDay(app, index) {
+  const days = Object.values(app.getState().days).filter(({ phases }) => phases.length > 0);
+  const day = index % 2 === 0 ? days.at(-1) : selectItem(days, index);
+  return day ?? { phases: [] };
+}
+
+function createHabitHandler(applyToHabit) {
+  return (app, parameters) => {
+    const habit = selectItem(app.getState().habits, parameters.index);
+    return habit && applyToHabit(app, habit.id, parameters);
   };
 }
 
-function applyToCompletion(actionName) {
-  return (app, { index }) => {
-    const { habits, todayKey } = app.getState();
-    const habit = pickItem(habits, index);
-    return (
-      habit && app.actions[actionName]({ habitId: habit.id, date: addDays(todayKey, -(index % 2)) })
-    );
-  };
-}
-
-function applyToSession(actionName) {
-  return (app, { index }) => {
-    const { days, todayKey } = app.getState();
-    const session = pickItem(listSessions(days[todayKey].phases), index);
-    return session && app.actions[actionName](todayKey, session.id);
-  };
-}
-
-function answerBreak(app, { index }) {
-  const { days, todayKey } = app.getState();
-  const phase = pickItem(
-    days[todayKey].phases.filter(({ habitId }) => habitId !== null),
-    index,
+function createCompletionHandler(actionName) {
+  return createHabitHandler((app, habitId, { index }) =>
+    app.actions[actionName]({ habitId, date: addDays(app.getState().todayKey, -(index % 5)) }),
   );
-  const habitResult = index % 3 === 0 ? HabitResult.SKIPPED : HabitResult.DONE;
-  return phase && app.actions.answerBreak(createBreakReference(todayKey, phase), habitResult);
 }
 
-const ACTION_HANDLERS = {
+function createSessionHandler(actionName) {
+  return (app, { index }) => {
+    const { date, phases } = selectDay(app, index);
+    const session = selectItem(listSessions(phases), index);
+    return session && app.actions[actionName](date, session.id);
+  };
+}
+
+function listLatestBreakReferences(app, index) {
+  const { date, phases } = selectDay(app, index);
+  const latestBreaks = phases.filter(isShortBreak).slice(-1 - (index % 4));
+  return latestBreaks.map((phase) => createBreakReference(date, phase));
+}
+
+async function undoAfterDelay(app) {
+  await app.advanceToMs(app.clock.getNowMs() + UNDO_DELAY_MS);
+  app.actions.undoLastAction();
+}
+
+/**
+ * Each handler is (app, { index, habitResult, settings }), where app is the result of startStore
+ * and the parameters are random. index selects the record to which the action applies.
+ */
+export const ACTION_HANDLERS = {
   startDay: (app) => app.actions.startDay(),
+  async startLaterDay(app, { index }) {
+    const dayOffset = selectItem([1, 1, 1, 2, 9, 25], index);
+    const time = selectItem(['09:00', '09:00', '09:00', '16:10', '23:10'], index);
+    await app.advanceTo(time, addDays(app.getState().todayKey, dayOffset));
+    await app.actions.startDay();
+  },
   startFocus: (app) => app.actions.startFocus(),
   pause: (app) => app.actions.pauseTimer(),
   resume: (app) => app.actions.resumeTimer(),
   skip: (app) => app.actions.skipPhase(),
-  skipAndUndo: (app) => {
+  skipAndUndo(app) {
     app.actions.skipPhase();
-    app.actions.undoLastAction();
+    return undoAfterDelay(app);
   },
+  undo: (app) => app.actions.undoLastAction(),
   endDay: (app) => app.actions.endDay(),
+  restart: (app) => app.restart(),
   updateSettings: (app, { settings }) => app.actions.updateSettings(settings),
+
   addHabit: (app) => app.actions.addHabit(NEW_HABIT_FIELDS),
-  archiveHabit: applyToHabit('archiveHabit'),
-  restoreHabit: applyToHabit('restoreHabit'),
-  deleteHabit: applyToHabit('deleteHabit'),
-  chooseHabit: applyToHabit('chooseBreakHabit'),
-  reverseHabits: (app) =>
-    app.actions.reorderHabits(
-      app
-        .getState()
-        .habits.map(({ id }) => id)
-        .reverse(),
-    ),
-  answerBreak,
-  addManualCompletion: applyToCompletion('addManualCompletion'),
-  removeManualCompletion: applyToCompletion('removeManualCompletion'),
-  removeSession: applyToSession('removeSession'),
-  stopAfterSession: applyToSession('stopAfterSession'),
+  archiveHabit: createHabitHandler((app, id) => app.actions.archiveHabit(id)),
+  archiveAndUndo: createHabitHandler((app, id) => {
+    app.actions.archiveHabit(id);
+    return undoAfterDelay(app);
+  }),
+  restoreHabit: createHabitHandler((app, id) => app.actions.restoreHabit(id)),
+  deleteHabit: createHabitHandler((app, id) => app.actions.deleteHabit(id)),
+  chooseHabit: createHabitHandler((app, id) => app.actions.chooseBreakHabit(id)),
+  changeCategory: createHabitHandler((app, id) =>
+    app.actions.updateHabit(id, { category: 'Mind' }),
+  ),
+  reverseHabits(app) {
+    const habitIds = app.getState().habits.map(({ id }) => id);
+    app.actions.reorderHabits(habitIds.reverse());
+  },
+
+  async answerBreaks(app, { index, habitResult }) {
+    for (const breakReference of listLatestBreakReferences(app, index)) {
+      await app.actions.answerBreak(breakReference, habitResult);
+    }
+  },
+  dismissPrompt(app, { index }) {
+    const breakReference = listLatestBreakReferences(app, index).at(-1);
+    const prompt = selectItem(Object.values(BreakPrompt), index);
+    return breakReference && app.actions.dismissBreakPrompt(breakReference, prompt);
+  },
+  addManualCompletion: createCompletionHandler('addManualCompletion'),
+  removeManualCompletion: createCompletionHandler('removeManualCompletion'),
+  removeSession: createSessionHandler('removeSession'),
+  stopAfterSession: createSessionHandler('stopAfterSession'),
 };
-
-const FREQUENT_ACTION_NAMES = ['startDay', 'startFocus', 'resume', 'skip', 'answerBreak'];
-
-/** A user action that follows the previous one after delayMs. */
-const actionArbitrary = fc.record({
-  name: fc.oneof(
-    fc.constantFrom(...Object.keys(ACTION_HANDLERS)),
-    fc.constantFrom(...FREQUENT_ACTION_NAMES),
-  ),
-  delayMs: fc.oneof(
-    { weight: 6, arbitrary: fc.integer({ min: 1, max: 45 }).map((minutes) => minutes * MINUTE_MS) },
-    {
-      weight: 3,
-      arbitrary: fc.integer({ min: 10, max: 600 }).map((seconds) => seconds * SECOND_MS),
-    },
-    {
-      weight: 1,
-      arbitrary: fc.integer({ min: 1, max: 24 }).map((hours) => hours * 60 * MINUTE_MS),
-    },
-  ),
-  index: fc.nat(50),
-  settings: settingsArbitrary,
-});
-
-export const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 25, size: 'max' });
-
-/** Applies one generated action to app, the result of startStore. */
-export async function applyRandomAction(app, action) {
-  await app.advanceToMs(app.clock.getNowMs() + action.delayMs);
-  await ACTION_HANDLERS[action.name](app, action);
-  await flushAsyncWork();
-}

@@ -1,7 +1,8 @@
 import { getCompletionCount } from '../../domain/stats/habitHistory';
 import { getWindowEndMs } from '../../domain/timer/openRun';
+import { planNotifications } from '../../notifications/planNotifications';
 import { buildHabits, TEST_DATE, toTimeMs } from '../../test/builders';
-import { flushAsyncWork, startRun, startStore, stopRunningStores } from '../../test/startStore';
+import { startRun, startStore, stopRunningStores } from '../../test/startStore';
 import { resetTimeZone, setTimeZone } from '../../test/timeZone';
 import { formatTime } from '../../utils/format';
 
@@ -62,8 +63,9 @@ describe('in Berlin, where 2026-03-29 has no 02:00 to 02:59', () => {
     ['day-start', { settings: { startTime: '02:30', dayStartReminder: true } }],
   ])('a %s reminder that is planned the day before repeats at 02:30', async (_kind, options) => {
     const app = await startStore({ date: '2026-03-28', ...options });
-    await flushAsyncWork();
 
-    expect(formatTime(app.notifier.getScheduledNotifications()[0].fireAt, true)).toBe('02:30');
+    const [reminder] = planNotifications(app.getState(), app.clock.getNowMs());
+
+    expect(formatTime(reminder.fireAt, true)).toBe('02:30');
   });
 });

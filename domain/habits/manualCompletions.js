@@ -13,9 +13,11 @@ export function addManualCompletion(state, { habitId, date }, nowMs) {
   if (!habitExists || date > toDateKey(nowMs) || hasManualCompletion(day, habitId)) {
     return state;
   }
-  return updateDay(state, date, {
-    manualCompletions: [...day.manualCompletions, { habitId, date }],
-  });
+  // Storage returns them in habitId order, so any other order would change at the next launch.
+  const manualCompletions = [...day.manualCompletions, { habitId, date }].sort((first, second) =>
+    first.habitId < second.habitId ? -1 : 1,
+  );
+  return updateDay(state, date, { manualCompletions });
 }
 
 /** Adds a manual completion unless the habit already has a completion of any kind on date. */
