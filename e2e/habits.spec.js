@@ -1,8 +1,8 @@
+const { LONG_PRESS_MS, moveRow, swipeRow } = require('./support/habits');
+const { completeOnboarding } = require('./support/onboarding');
 const { advanceTime, expect, openPreview, openTab, test } = require('./support/preview');
 
 const FOCUS_DURATION_MS = 25 * 60 * 1000;
-/** Longer than the delay after which a row lifts. */
-const LONG_PRESS_MS = 700;
 const ROW_PITCH = 84;
 const STARTER_NAMES = ['Drink water', 'Stretch', 'Rest your eyes'];
 
@@ -17,27 +17,12 @@ function getRowNames(page) {
 /** Uses browser storage, so that a reload keeps the habits. */
 async function openWithStarterHabits(page) {
   await openPreview(page);
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Allow alerts').click();
+  await completeOnboarding(page);
   await openTab(page, 'Habits');
   for (const name of STARTER_NAMES) {
     await getButton(page, `Add ${name}`).click();
   }
   await getButton(page, 'Show my habits').click();
-}
-
-async function moveRow(page, habitName, { offsetX = 0, offsetY = 0, holdMs = 0 }) {
-  const nameButton = getButton(page, `Edit ${habitName}`);
-  await nameButton.hover();
-  const { x, y, width, height } = await nameButton.boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(holdMs);
-  await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
-  await page.mouse.up();
-}
-
-function swipeRow(page, habitName) {
-  return moveRow(page, habitName, { offsetX: -150 });
 }
 
 test.describe('after dragging the first habit to the end', () => {
@@ -107,8 +92,7 @@ test.describe('swiping', () => {
 test('adding a starter moves no other starter', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 844 });
   await openPreview(page);
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Allow alerts').click();
+  await completeOnboarding(page);
   await openTab(page, 'Habits');
   const initialBox = await getButton(page, 'Add Stretch').boundingBox();
 

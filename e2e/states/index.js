@@ -4,7 +4,12 @@ const { openPreview } = require('../support/preview');
 const SETTLE_DURATION_MS = 900;
 
 /** Every screen state, as { name, query, prepare(page) }, for screenshots and accessibility checks. */
-const SCREEN_STATES = [...require('./today'), ...require('./settings')];
+const SCREEN_STATES = [
+  ...require('./today'),
+  ...require('./habits'),
+  ...require('./stats'),
+  ...require('./settings'),
+];
 
 async function openScreenState(page, { query, prepare }, extraQuery) {
   await openPreview(page, { ...query, ...extraQuery });

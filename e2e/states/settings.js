@@ -1,5 +1,5 @@
 const { chooseBackup, saveBackup } = require('../support/backup');
-const { expect } = require('../support/preview');
+const { expect, openTab } = require('../support/preview');
 const { pressButton } = require('../support/today');
 
 const SETTINGS = { route: '/settings', fixture: 'sample', time: '2027-01-11T08:00' };
@@ -23,10 +23,41 @@ async function previewBackup(page) {
   await chooseBackup(page, backupPath);
 }
 
-async function restoreBackup(page) {
-  await previewBackup(page);
+async function confirmRestore(page) {
   await pressButton(page, 'Restore this backup');
   await pressButton(page, 'Replace');
+}
+
+async function failRestore(page) {
+  await previewBackup(page);
+  await page.evaluate(() => globalThis.previewServices.storage.rejectWrites());
+  await confirmRestore(page);
+  await expect(page.getByRole('heading', { name: 'The backup was not restored' })).toBeVisible();
+}
+
+async function failBackup(page) {
+  await page.evaluate(() => {
+    globalThis.previewServices.fileSystem.pickDirectory = async () => ({
+      writeFile: () => Promise.reject(new Error('The directory is read-only.')),
+    });
+  });
+  await pressButton(page, 'Choose a folder');
+  await expect(page.getByRole('heading', { name: 'The file was not saved' })).toBeVisible();
+}
+
+async function causeRenderError(page) {
+  await page.evaluate(() => {
+    globalThis.previewServices.deviceSettings.getAppVersion = () => {
+      throw new Error('getAppVersion failed.');
+    };
+  });
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+}
+
+async function restoreBackup(page) {
+  await previewBackup(page);
+  await confirmRestore(page);
   await expect(page.getByRole('heading', { name: 'Backup restored' })).toBeVisible();
 }
 
@@ -62,6 +93,7 @@ module.exports = [
   { name: 'export', query: { ...SETTINGS, route: '/settings/export' } },
   { name: 'backup', query: { ...SETTINGS, route: '/settings/backup' } },
   { name: 'backup-saved', query: SETTINGS, prepare: saveBackup },
+  { name: 'backup-failed', query: { ...SETTINGS, route: '/settings/backup' }, prepare: failBackup },
   { name: 'restore', query: { ...SETTINGS, route: '/restore' } },
   {
     name: 'restore-rejected',
@@ -70,4 +102,6 @@ module.exports = [
   },
   { name: 'restore-preview', query: SETTINGS, prepare: previewBackup },
   { name: 'restore-done', query: SETTINGS, prepare: restoreBackup },
+  { name: 'restore-failed', query: SETTINGS, prepare: failRestore },
+  { name: 'error-boundary', query: { fixture: 'sample' }, prepare: causeRenderError },
 ];

@@ -1,4 +1,5 @@
-const { expect } = require('../support/preview');
+const { completeOnboarding } = require('../support/onboarding');
+const { expect, openTab } = require('../support/preview');
 const { advanceTo, answerBreak, pressButton, startDay } = require('../support/today');
 
 const MORNING = { fixture: 'sample', time: '2027-01-11T08:59:58' };
@@ -29,6 +30,12 @@ async function openDay(page) {
 async function openChooseSheet(page) {
   await runUntil(page, '09:25:18');
   await expect(page.getByRole('dialog', { name: 'Choose a habit' })).toBeVisible();
+}
+
+async function openEmptyChooseSheet(page) {
+  await completeOnboarding(page);
+  await runUntil(page, '10:26');
+  await expect(page.getByText('No habits yet')).toBeVisible();
 }
 
 module.exports = [
@@ -66,6 +73,24 @@ module.exports = [
       await answerBreak(page, 'Done');
     },
   },
+  {
+    name: 'today-waiting',
+    query: { ...MORNING, route: '/settings' },
+    async prepare(page) {
+      await page.getByRole('switch', { name: /^Start focus automatically/ }).click();
+      await openTab(page, 'Today');
+      await runUntil(page, '09:33');
+      await answerBreak(page, 'Done');
+    },
+  },
+  {
+    name: 'today-end-confirmation',
+    query: MORNING,
+    async prepare(page) {
+      await startDay(page);
+      await pressButton(page, 'End day');
+    },
+  },
   { name: 'today-done', query: MORNING, prepare: finishDay },
   {
     name: 'today-done-early',
@@ -85,6 +110,7 @@ module.exports = [
     },
   },
   { name: 'choose-habit', query: MORNING, prepare: openChooseSheet },
+  { name: 'choose-habit-empty', prepare: openEmptyChooseSheet },
   {
     name: 'choose-habit-long-list',
     query: { ...MORNING, fixture: 'irregular' },
@@ -113,6 +139,26 @@ module.exports = [
     async prepare(page) {
       await openDay(page);
       await pressButton(page, 'Correct the 09:30 session');
+    },
+  },
+  {
+    name: 'day-stop-confirmation',
+    query: MORNING,
+    async prepare(page) {
+      await openDay(page);
+      await pressButton(page, 'Correct the 09:30 session');
+      await pressButton(page, /^I stopped here/);
+    },
+  },
+  {
+    name: 'day-unreadable',
+    query: { ...MORNING, route: '/stats', time: '2027-01-10T10:00' },
+    async prepare(page) {
+      await page.evaluate(() => globalThis.previewServices.storage.rejectReads('phases'));
+      const selection = page.getByLabel('Selected focus day');
+      await pressButton(selection, /^Previous/);
+      await pressButton(selection, /^Previous/);
+      await pressButton(selection, /^Open day/);
     },
   },
   { name: 'day-empty', query: { ...MORNING, route: '/day/2020-01-01' } },

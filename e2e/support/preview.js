@@ -40,4 +40,16 @@ function openTab(page, title) {
   return page.getByRole('tab', { name: title }).click();
 }
 
-module.exports = { advanceTime, expect, getScheduledNotifications, openPreview, openTab, test };
+function scrollTo(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+module.exports = {
+  advanceTime,
+  expect,
+  getScheduledNotifications,
+  openPreview,
+  openTab,
+  scrollTo,
+  test,
+};
