@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Permission } from '../../constants/notifications';
 import { Appearance } from '../../constants/settings';
 import { SECOND_MS } from '../../constants/time';
@@ -133,6 +133,43 @@ describe('session lengths', () => {
       startTime: '08:00',
       focusMinutes: 30,
     });
+  });
+
+  test('a typed length between two steps is saved', async () => {
+    const { enterText, storage } = await renderLengths();
+
+    await enterText('Focus minutes', '52');
+
+    expect(await readStoredSettings(storage)).toMatchObject({ focusMinutes: 52 });
+  });
+
+  test('a partly typed length is not saved', async () => {
+    const { enterText, storage } = await renderLengths();
+
+    await enterText('Focus minutes', '5');
+
+    expect(await readStoredSettings(storage)).toMatchObject({ focusMinutes: 25 });
+  });
+
+  test.each([
+    ['99', '90'],
+    ['', '25'],
+  ])('a typed length of "%s" becomes %s on blur', async (text, expectedText) => {
+    const { enterText, flushUpdates } = await renderLengths();
+    await enterText('Focus minutes', text);
+
+    fireEvent(screen.getByLabelText('Focus minutes'), 'blur');
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Focus minutes')).toHaveDisplayValue(expectedText);
+  });
+
+  test('a field error is announced', async () => {
+    const { deviceSettings, press } = await renderLengths({ endTime: '09:30', focusMinutes: 30 });
+
+    await press('Lengthen focus');
+
+    expect(deviceSettings.getAnnouncements().at(-1)).toMatch(/too short for one 35-minute focus/);
   });
 
   test('a step past the limit is clamped', async () => {

@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../design';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
 import { EmptyState, ProgressBar, Screen, ScreenHeader, Text, useAndroidBackButton } from '../ui';
 
@@ -33,13 +32,10 @@ export function DataActionScreen({
   footer,
   children,
 }) {
-  const { deviceSettings } = useServices();
   const goBack = useGoBack();
 
   // Every state shares one route, so a screen reader is not told of the change otherwise.
-  useEffect(() => {
-    deviceSettings.announce(status.title);
-  }, [deviceSettings, status.title]);
+  useAnnouncement(status.title);
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { getFieldLength } from '../../domain/habits/habitSchema';
-import { TextField } from '../ui';
+import { TextField } from '../shared/TextField';
 
 /** lengthLimit is not the input's maxLength, which counts UTF-16 units and would split an emoji. */
 export function HabitTextField({ control, name, lengthLimit, ...textFieldProps }) {

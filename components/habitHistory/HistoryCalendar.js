@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../design';
 import { addMonths, listMonthsOfYear } from '../../domain/habits/habitCalendar';
 import { formatCount, formatDate } from '../../utils/format';
@@ -10,9 +10,13 @@ import { YearGrid } from './YearGrid';
 const MONTH_VIEW = { unit: 'month', monthCount: 1, titlePattern: 'MMMM YYYY' };
 const YEAR_VIEW = { unit: 'year', monthCount: 12, titlePattern: 'YYYY' };
 
+/** In a narrower window, seven full-size touch targets need the screen's side padding too. */
+const MIN_INSET_WINDOW_WIDTH = 7 * sizes.touchTarget + 2 * (sizes.screenPadding + spacing.xs);
+
 /** Shows one month. Its title switches to the whole year, from which any month is one press away. */
 export function HistoryCalendar({ history, color }) {
   const { monthKey, currentMonthKey, getDoneDateCount, showMonth } = history;
+  const { width } = useWindowDimensions();
   const [isYearView, setIsYearView] = useState(false);
   const { unit, monthCount, titlePattern } = isYearView ? YEAR_VIEW : MONTH_VIEW;
   const monthKeys = isYearView ? listMonthsOfYear(monthKey) : [monthKey];
@@ -26,7 +30,7 @@ export function HistoryCalendar({ history, color }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, width < MIN_INSET_WINDOW_WIDTH && styles.edgeToEdge]}>
       <View style={styles.header}>
         <Touchable
           aria-label={`${title}, ${subtitle}`}
@@ -69,6 +73,7 @@ export function HistoryCalendar({ history, color }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  edgeToEdge: { marginHorizontal: -sizes.screenPadding, borderRadius: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

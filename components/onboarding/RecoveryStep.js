@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { spacing } from '../../design';
-import { Button, EmptyState, FieldError, ListGroup, ListRow, Screen } from '../ui';
+import { FieldError } from '../shared/FieldError';
+import { Button, EmptyState, ListGroup, ListRow, Screen } from '../ui';
 import { describeProblems } from './describeProblems';
 
 /** Says what launch could not read and what continuing without it means. */

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../design';
 import { DayPreview } from '../shared/DayPreview';
+import { FieldError } from '../shared/FieldError';
 import { Footnote } from '../shared/Footnote';
 import { TimeField } from '../shared/TimeField';
-import { BrandMark, Button, FieldError, Screen, Section, Text, TextButton, TileGrid } from '../ui';
+import { BrandMark, Button, Screen, Section, Text, TextButton, TileGrid } from '../ui';
 import { StepBackButton } from './StepBackButton';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -4,7 +4,8 @@ import { useActions, useAppStore } from '../../context/StoreContext';
 import { useDataAction } from '../../hooks/useDataAction';
 import { toDateKey } from '../../utils/dateKeys';
 import { formatRelativeDate } from '../../utils/format';
-import { FieldError, ListGroup, ListRow, Section } from '../ui';
+import { FieldError } from '../shared/FieldError';
+import { ListGroup, ListRow, Section } from '../ui';
 
 const DELETE_DIALOG = {
   title: 'Delete all data?',

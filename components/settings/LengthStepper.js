@@ -1,20 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing } from '../../design';
-import { IconButton, ListRow, Text } from '../ui';
+import { radii, spacing } from '../../design';
+import { IconButton, ListRow } from '../ui';
+import { MinutesInput } from './MinutesInput';
 
 const LARGE_FONT_SCALE = 1.1;
 
-/** A row that changes minutes by stepMinutes within limits. tone is the color of its phase. */
+/** A row that sets minutes within limits, typed or by stepMinutes. tone is its phase's color. */
 export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onChange }) {
   const { colors, fontScale } = useTheme();
   const { deviceSettings } = useServices();
   const { min, max } = limits;
   const isLargeText = fontScale > LARGE_FONT_SCALE;
 
-  function changeMinutes(deltaMinutes) {
-    const nextMinutes = Math.min(Math.max(minutes + deltaMinutes, min), max);
+  function changeMinutes(requestedMinutes) {
+    const nextMinutes = Math.min(Math.max(requestedMinutes, min), max);
     onChange(nextMinutes);
     deviceSettings.announce(`${nextMinutes} minutes`);
   }
@@ -25,22 +26,19 @@ export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onCha
         icon="minus"
         label={`Shorten ${title.toLowerCase()}`}
         disabled={minutes <= min}
-        onPress={() => changeMinutes(-stepMinutes)}
+        onPress={() => changeMinutes(minutes - stepMinutes)}
       />
-      <Text
-        variant="heading"
-        align="center"
-        tabular
-        aria-label={`${title}, ${minutes} minutes`}
-        style={{ minWidth: sizes.touchTarget * fontScale }}
-      >
-        {minutes}
-      </Text>
+      <MinutesInput
+        label={`${title} minutes`}
+        minutes={minutes}
+        limits={limits}
+        onChange={changeMinutes}
+      />
       <IconButton
         icon="plus"
         label={`Lengthen ${title.toLowerCase()}`}
         disabled={minutes >= max}
-        onPress={() => changeMinutes(stepMinutes)}
+        onPress={() => changeMinutes(minutes + stepMinutes)}
       />
     </View>
   );
@@ -61,5 +59,5 @@ export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onCha
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
   swatch: { width: 4, height: 32, borderRadius: radii.pill },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

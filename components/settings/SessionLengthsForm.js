@@ -3,8 +3,9 @@ import { SESSIONS_PER_CYCLE } from '../../constants/timer';
 import { useActions } from '../../context/StoreContext';
 import { useScheduleForm } from '../../hooks/useScheduleForm';
 import { DayPreview } from '../shared/DayPreview';
+import { FieldError } from '../shared/FieldError';
 import { Footnote } from '../shared/Footnote';
-import { Button, FieldError, ListGroup } from '../ui';
+import { Button, ListGroup } from '../ui';
 import { LengthStepper } from './LengthStepper';
 
 const LENGTH_FIELDS = [
@@ -40,8 +41,8 @@ export function SessionLengthsForm() {
       <FieldError message={windowError && `${windowError} This change is not saved.`} />
       <DayPreview settings={savedSchedule} />
       <Footnote icon="info">
-        A long break follows every {SESSIONS_PER_CYCLE} sessions. A session or break that is already
-        running keeps its length.
+        Tap a number to type any length. A long break follows every {SESSIONS_PER_CYCLE} sessions. A
+        session or break that is already running keeps its length.
       </Footnote>
       <Button
         label={`Reset to ${Object.values(DEFAULT_LENGTHS).join(' · ')}`}

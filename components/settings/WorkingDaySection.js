@@ -5,8 +5,9 @@ import { spacing } from '../../design';
 import { formatWorkingDays } from '../../domain/workingDays';
 import { useScheduleForm } from '../../hooks/useScheduleForm';
 import { formatTimeOfDay } from '../../utils/format';
+import { FieldError } from '../shared/FieldError';
 import { TimeField } from '../shared/TimeField';
-import { FieldError, ListGroup, ListRow, Section } from '../ui';
+import { ListGroup, ListRow, Section } from '../ui';
 
 function TimeRow({ icon, label, ...fieldProps }) {
   return (

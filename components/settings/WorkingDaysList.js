@@ -2,8 +2,9 @@ import moment from 'moment';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { listWeekdays, toggleWorkingDay } from '../../domain/workingDays';
 import { useScheduleForm } from '../../hooks/useScheduleForm';
+import { FieldError } from '../shared/FieldError';
 import { Footnote } from '../shared/Footnote';
-import { FieldError, ListGroup, SwitchRow } from '../ui';
+import { ListGroup, SwitchRow } from '../ui';
 
 export function WorkingDaysList() {
   const { updateSettings } = useActions();

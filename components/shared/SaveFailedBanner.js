@@ -1,10 +1,14 @@
 import { useActions, useAppStore } from '../../context/StoreContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Banner } from '../ui';
+
+const TITLE = 'Not saved yet';
 
 /** Renders nothing unless the latest write to storage failed. */
 export function SaveFailedBanner({ style }) {
   const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
   const { retrySave } = useActions();
+  useAnnouncement(hasSaveFailed && TITLE);
 
   if (!hasSaveFailed) {
     return null;
@@ -13,7 +17,7 @@ export function SaveFailedBanner({ style }) {
   return (
     <Banner
       tone="danger"
-      title="Not saved yet"
+      title={TITLE}
       message="Free some space before you close the app."
       actionLabel="Retry"
       onAction={retrySave}

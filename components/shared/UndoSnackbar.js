@@ -1,6 +1,7 @@
 import { PHASE_LABELS, UndoKind } from '../../constants/timer';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { getHabitOrDeleted } from '../../domain/habits/habitList';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Snackbar } from '../ui';
 
 function selectMessage({ undo, habits }) {
@@ -15,6 +16,7 @@ function selectMessage({ undo, habits }) {
 export function UndoSnackbar() {
   const { undoLastAction } = useActions();
   const message = useAppStore(selectMessage);
+  useAnnouncement(message && `${message}. Undo is available.`);
 
   return message && <Snackbar message={message} actionLabel="Undo" onAction={undoLastAction} />;
 }

@@ -7,7 +7,7 @@ import { useActions, useAppStore } from '../../context/StoreContext';
 import { durationsMs, spacing } from '../../design';
 import { createBreakReference } from '../../domain/habits/breakHabit';
 import { getHabitOrDeleted } from '../../domain/habits/habitList';
-import { Button, ButtonRow, Card, Text } from '../ui';
+import { Button, ButtonRow, Card, DoubleTapGuard, Text } from '../ui';
 import { AnswerChip } from './records/AnswerChip';
 import { ChooseHabitSheet } from './sheets/ChooseHabitSheet';
 import { TitledTile } from './TitledTile';
@@ -57,6 +57,7 @@ export function BreakHabitCard({ date, phase }) {
           <AnswerChip date={date} phase={phase} showsName={false} />
         </Animated.View>
       )}
+      <DoubleTapGuard key={phase.habitResult} />
       {isSheetOpen && (
         <ChooseHabitSheet date={date} phase={phase} onClose={() => setIsSheetOpen(false)} />
       )}

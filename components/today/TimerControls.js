@@ -1,13 +1,23 @@
+import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { isWaitingForFocus } from '../../domain/timer/openRun';
-import { Button, ButtonRow } from '../ui';
+import { Button, ButtonRow, DoubleTapGuard } from '../ui';
 
 export function TimerControls() {
   const { dialogs } = useServices();
   const actions = useActions();
   const isPaused = useAppStore((state) => state.timer?.paused);
   const isWaiting = useAppStore(isWaitingForFocus);
+
+  function getPrimaryAction() {
+    if (isWaiting) {
+      return { label: 'Start focus', icon: 'play', onPress: actions.startFocus };
+    }
+    return isPaused
+      ? { label: 'Resume', icon: 'play', onPress: actions.resumeTimer }
+      : { label: 'Pause', icon: 'pause', onPress: actions.pauseTimer };
+  }
 
   async function confirmEndDay() {
     const isConfirmed = await dialogs.confirm({
@@ -22,26 +32,21 @@ export function TimerControls() {
     }
   }
 
-  const endDayButton = <Button label="End day" variant="secondary" onPress={confirmEndDay} />;
-
-  if (isWaiting) {
-    return (
-      <ButtonRow weights={[4, 1]}>
-        <Button label="Start focus" icon="play" onPress={actions.startFocus} />
-        {endDayButton}
-      </ButtonRow>
-    );
-  }
-
   return (
-    <ButtonRow weights={[4, 1, 1]}>
-      {isPaused ? (
-        <Button label="Resume" icon="play" onPress={actions.resumeTimer} />
-      ) : (
-        <Button label="Pause" icon="pause" onPress={actions.pauseTimer} />
-      )}
-      <Button label="Skip" icon="skip-forward" variant="secondary" onPress={actions.skipPhase} />
-      {endDayButton}
-    </ButtonRow>
+    <View>
+      <ButtonRow weights={[4, 1, 1]}>
+        <Button {...getPrimaryAction()} />
+        {!isWaiting && (
+          <Button
+            label="Skip"
+            icon="skip-forward"
+            variant="secondary"
+            onPress={actions.skipPhase}
+          />
+        )}
+        <Button label="End day" variant="secondary" onPress={confirmEndDay} />
+      </ButtonRow>
+      <DoubleTapGuard key={`${isWaiting} ${isPaused}`} />
+    </View>
   );
 }

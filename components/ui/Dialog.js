@@ -4,6 +4,7 @@ import { radii, spacing } from '../../design';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 /** A centered modal, open while mounted. */
@@ -35,7 +36,11 @@ export function Dialog({
           style={StyleSheet.absoluteFill}
         />
         <Card onAccessibilityEscape={onCancel} style={styles.card}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {Boolean(title) && (
               <Text role="heading" variant="heading">
                 {title}
@@ -52,6 +57,7 @@ export function Dialog({
             />
           </ButtonRow>
         </Card>
+        <DoubleTapGuard />
       </View>
     </Modal>
   );
@@ -67,5 +73,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radii.sheet,
   },
-  content: { gap: spacing.md },
+  // A ScrollView clips, so it spans the card: the 320-point iOS time wheel overlaps the padding.
+  scrollView: { marginHorizontal: -spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { LARGE_FONT_SCALE, sizes, spacing } from '../../design';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** The centered, padded column of a screen. Use it as the content style of a screen's own list. */
 export const contentColumnStyle = {
@@ -45,6 +46,8 @@ export function Screen({ header, footer, scroll = true, scrollRef, contentStyle,
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a hardware keyboard scroll a screen that has only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentColumnStyle, styles.content, contentStyle]}
           >
@@ -56,6 +59,7 @@ export function Screen({ header, footer, scroll = true, scrollRef, contentStyle,
         )}
         {footer && <View style={[contentColumnStyle, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
+      {!hasTabBar && <DoubleTapGuard />}
     </View>
   );
 }

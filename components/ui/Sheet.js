@@ -7,8 +7,9 @@ import { createContext, useContext, useDeferredValue, useEffect, useRef, useStat
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing } from '../../design';
-import { Overlay } from './Overlay';
+import { durationsMs, radii, sizes, spacing } from '../../design';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { Overlay, useIsOverlayExiting } from './Overlay';
 import { Text } from './Text';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
@@ -61,6 +62,7 @@ function SheetContent({
   onClose,
   children,
 }) {
+  const sheetRef = useRef(null);
   const scrollRef = useRef(null);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -68,7 +70,15 @@ function SheetContent({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + spacing.md;
   const [isOpen, setIsOpen] = useState(false);
-  useAndroidBackButton(onClose);
+  const isExiting = useIsOverlayExiting();
+  const handleClose = isExiting ? undefined : onClose;
+  useAndroidBackButton(handleClose);
+
+  useEffect(() => {
+    if (isExiting) {
+      sheetRef.current.forceClose({ duration: durationsMs.normal });
+    }
+  }, [isExiting]);
 
   // The library locks the scroll position until the sheet has opened.
   useEffect(() => {
@@ -90,12 +100,14 @@ function SheetContent({
     <View
       role="dialog"
       aria-label={label}
-      onAccessibilityEscape={onClose}
+      aria-hidden={isExiting}
+      onAccessibilityEscape={handleClose}
       onLayout={(event) => setHostWidth(event.nativeEvent.layout.width)}
       style={StyleSheet.absoluteFill}
     >
       <FooterContext value={footerElement}>
         <BottomSheet
+          ref={sheetRef}
           // The default, true, hides the sheet's children from VoiceOver.
           accessible={false}
           accessibilityRole="none"
@@ -106,7 +118,7 @@ function SheetContent({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           footerComponent={SheetFooter}
-          onClose={onClose}
+          onClose={handleClose}
           onChange={(index) => setIsOpen(index === 0)}
           style={{ marginHorizontal: Math.max(hostWidth - sizes.maxContentWidth, 0) / 2 }}
         >
@@ -131,6 +143,7 @@ function SheetContent({
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContext>
+      <DoubleTapGuard key={isExiting} />
     </View>
   );
 }
@@ -142,7 +155,7 @@ function SheetContent({
  */
 export function Sheet(props) {
   return (
-    <Overlay isModal>
+    <Overlay isModal exitDurationMs={durationsMs.slow}>
       <SheetContent {...props} />
     </Overlay>
   );

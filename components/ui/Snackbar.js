@@ -19,7 +19,7 @@ function SnackbarContent({ message, actionLabel, onAction }) {
     <View style={[styles.anchor, position]}>
       <Animated.View entering={FadeIn.duration(durationsMs.fast)} style={contentColumnStyle}>
         <View style={[styles.bar, { backgroundColor: colors.text }]}>
-          <Text role="alert" aria-live="polite" tone="inverse" style={styles.message}>
+          <Text role="alert" tone="inverse" style={styles.message}>
             {message}
           </Text>
           {onAction && <TextButton label={actionLabel} tone="inverse" onPress={onAction} />}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing, textStyles } from '../../design';
+import { Section } from '../ui';
 import { FieldError } from './FieldError';
-import { Section } from './Section';
 
 /** counter is text such as "7/40"; leading sits before the input. Other props go to TextInput. */
 export function TextField({

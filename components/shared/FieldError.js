@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Icon, Text } from '../ui';
 
 /** Renders nothing without a message. */
 export function FieldError({ message, style }) {
+  useAnnouncement(message);
+
   if (!message) {
     return null;
   }
@@ -11,7 +13,7 @@ export function FieldError({ message, style }) {
   return (
     <View style={[styles.row, style]}>
       <Icon name="circle-alert" size={16} tone="danger" />
-      <Text role="alert" aria-live="polite" variant="label" tone="danger" style={styles.message}>
+      <Text role="alert" variant="label" tone="danger" style={styles.message}>
         {message}
       </Text>
     </View>
