@@ -3,7 +3,7 @@ export const MAX_BACKUP_MEGABYTES = 100;
 /** The result of an action in store/dataActions.js. */
 export const DataActionStatus = {
   SUCCEEDED: 'succeeded',
-  CANCELLED: 'cancelled',
+  CANCELED: 'canceled',
   REJECTED: 'rejected',
   FAILED: 'failed',
 };

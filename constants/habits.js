@@ -6,7 +6,7 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_CATEGORY_LENGTH = 20;
 
-export const HABIT_COLOURS = [
+export const HABIT_COLORS = [
   { value: '#D9604C', label: 'Red' },
   { value: '#B9801F', label: 'Amber' },
   { value: '#2F9E73', label: 'Green' },

@@ -15,7 +15,7 @@ export function useDataAction(action) {
     const nextResult = await action(...parameters, setProgress);
     setIsRunning(false);
     setProgress(null);
-    if (nextResult.status !== DataActionStatus.CANCELLED) {
+    if (nextResult.status !== DataActionStatus.CANCELED) {
       setResult(nextResult);
     }
   }

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { runBestEffort } from './runBestEffort';
 
-// iOS reports "inactive" under Control Centre or a system prompt, but still routes notifications
+// iOS reports "inactive" under Control Center or a system prompt, but still routes notifications
 // to the foreground handler, which silences phase alerts. The app must keep chiming in that state.
 function isForegroundState(appState) {
   return appState !== 'background';

@@ -7,7 +7,7 @@ import { serializeBackup } from '../storage/backup/serializeBackup';
 import { mergeDays } from '../storage/pendingChanges';
 import { toDateKey, toIsoString } from '../utils/dateKeys';
 
-const CANCELLED_RESULT = { status: DataActionStatus.CANCELLED };
+const CANCELED_RESULT = { status: DataActionStatus.CANCELED };
 
 /** The share of an export's progress that reading the history takes. */
 const READ_PROGRESS_SHARE = 0.7;
@@ -37,7 +37,7 @@ function convertErrorsToResults(action) {
 /**
  * Backup, export, restore and deletion. No action rejects. Each resolves to one of:
  *   { status: SUCCEEDED, ...details }
- *   { status: CANCELLED }                  the user closed a picker or declined a dialog
+ *   { status: CANCELED }                  the user closed a picker or declined a dialog
  *   { status: REJECTED, cause, record? }   see RejectionCause; record is { type, index?, date? }
  *   { status: FAILED, error }              a read or write failed, and no data changed
  *
@@ -60,13 +60,13 @@ export function createDataActions(context, { loadStoredData }) {
   async function saveFile({ name, extension, mimeType, serialize }, onProgress = () => {}) {
     const directory = await fileSystem.pickDirectory();
     if (directory === null) {
-      return CANCELLED_RESULT;
+      return CANCELED_RESULT;
     }
     onProgress(0);
     const snapshot = await readSnapshot((fraction) => onProgress(fraction * READ_PROGRESS_SHARE));
     const { createdAt, problems } = snapshot;
     if (problems.length > 0 && !(await dialogs.confirm(INCOMPLETE_HISTORY_DIALOG))) {
-      return CANCELLED_RESULT;
+      return CANCELED_RESULT;
     }
     const text = await serialize(snapshot, (fraction) =>
       onProgress(READ_PROGRESS_SHARE + fraction * (1 - READ_PROGRESS_SHARE)),
@@ -114,7 +114,7 @@ export function createDataActions(context, { loadStoredData }) {
   async function pickBackup(onProgress) {
     const file = await fileSystem.pickFile();
     if (file === null) {
-      return CANCELLED_RESULT;
+      return CANCELED_RESULT;
     }
     onProgress?.(0);
     const backup = await readBackupFile(file, onProgress);

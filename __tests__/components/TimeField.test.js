@@ -31,7 +31,7 @@ test.each(['pill', 'card'])('the %s variant reports a confirmed time', async (va
   expect(onChange).toHaveBeenCalledWith('18:30');
 });
 
-test('a cancelled picker reports no change', async () => {
+test('a canceled picker reports no change', async () => {
   const onChange = jest.fn();
   await renderTimeField({ onChange });
   await press('Ends, 17:00');

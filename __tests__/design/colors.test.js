@@ -1,4 +1,4 @@
-import { HABIT_COLOURS } from '../../constants/habits';
+import { HABIT_COLORS } from '../../constants/habits';
 import { palettes, tintOpacity } from '../../design';
 
 const SURFACE_KEYS = ['background', 'card', 'control'];
@@ -47,7 +47,7 @@ describe.each(Object.entries(palettes))('%s palette', (colorScheme, colors) => {
     expect(getContrast(colors.textInverse, colors.text)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  test.each([colors.outline, ...HABIT_COLOURS.map(({ value }) => value)])(
+  test.each([colors.outline, ...HABIT_COLORS.map(({ value }) => value)])(
     '%s has shape contrast on a card',
     (color) => {
       expect(getContrast(color, colors.card)).toBeGreaterThanOrEqual(MIN_SHAPE_CONTRAST);

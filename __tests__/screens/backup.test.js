@@ -80,9 +80,9 @@ describe('Save a backup', () => {
     expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   });
 
-  test('a cancelled directory picker shows no error', async () => {
+  test('a canceled directory picker shows no error', async () => {
     const app = await renderWithData();
-    app.fileSystem.setDirectoryPickCancelled(true);
+    app.fileSystem.setDirectoryPickCanceled(true);
 
     await saveBackup(app);
 

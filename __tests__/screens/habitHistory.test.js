@@ -102,7 +102,7 @@ describe('calendar', () => {
     expect(firstLabel).toHaveTextContent(expectedLabel);
   });
 
-  test('a date outside workingDays is labelled as a day off', async () => {
+  test('a date outside workingDays is labeled as a day off', async () => {
     await renderHistory({ settings: { workingDays: [1, 2, 3, 4, 5] } });
 
     expect(getDateCell('Saturday, 9 January, day off')).toBeOnTheScreen();

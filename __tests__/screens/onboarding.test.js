@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import { Permission } from '../../constants/notifications';
+import { describeOnPlatform } from '../../test/native/platforms';
 import { renderApp } from '../../test/renderApp';
 import { readStoredSettings } from '../../test/storedData';
 
@@ -119,19 +120,19 @@ describe('permission step', () => {
     expect(await notifier.getPermission()).toBe(Permission.UNDETERMINED);
   });
 
-  const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+  describeOnPlatform('android', () => {
+    test('the hardware back button returns to the schedule step', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openPermissionStep();
+      const [, handleBackPress] = addEventListener.mock.lastCall;
+      addEventListener.mockRestore();
 
-  testOnAndroid('the hardware back button returns to the schedule step', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openPermissionStep();
-    const [, handleBackPress] = addEventListener.mock.lastCall;
-    addEventListener.mockRestore();
+      act(() => {
+        handleBackPress();
+      });
 
-    act(() => {
-      handleBackPress();
+      expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
     });
-
-    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   });
 
   test('Back keeps the chosen times', async () => {

@@ -67,7 +67,7 @@ describeOnPlatform('ios', () => {
     expect(onConfirm.mock.calls).toEqual([['09:00']]);
   });
 
-  test('cancelling discards the selected time', () => {
+  test('canceling discards the selected time', () => {
     selectTime();
 
     fireEvent.press(screen.getByText('Cancel'));

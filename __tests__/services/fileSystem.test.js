@@ -60,7 +60,7 @@ test('a failed write rejects and leaves no file', async () => {
   expect(directory.list()).toEqual([]);
 });
 
-test('a cancelled directory picker resolves with null', async () => {
+test('a canceled directory picker resolves with null', async () => {
   rejectDirectoryPick(
     Platform.select({ ios: 'ERR_FILE_PICKING_CANCELLED', android: 'ERR_PICKER_CANCELLED' }),
   );
@@ -84,7 +84,7 @@ test('a picked file has its name, size and text', async () => {
   expect([name, sizeBytes, await readText()]).toEqual(['backup.json', 2, '{}']);
 });
 
-test('a cancelled file picker resolves with null', async () => {
+test('a canceled file picker resolves with null', async () => {
   jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: true, result: null });
 
   expect(await fileSystem.pickFile()).toBeNull();

@@ -31,7 +31,7 @@ function editBackup(edit) {
   return JSON.stringify(json);
 }
 
-/** Serialises the backup again with every object's entries passed through mapEntries. */
+/** Serializes the backup again with every object's entries passed through mapEntries. */
 function mapObjects(mapEntries) {
   return JSON.stringify(JSON.parse(backupText), (_key, value) =>
     value?.constructor === Object ? Object.fromEntries(mapEntries(Object.entries(value))) : value,

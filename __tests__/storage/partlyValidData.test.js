@@ -10,7 +10,7 @@ describe('a partly valid value', () => {
     return (await launchRepository(storage)).launchData;
   }
 
-  test('valid habits survive an invalid neighbour', async () => {
+  test('valid habits survive an invalid neighbor', async () => {
     const [first, second] = buildHabits('A', 'B');
 
     const { habits } = await launchWith('g1:habits', [first, { id: 'C', name: 7 }, null, second]);
@@ -18,7 +18,7 @@ describe('a partly valid value', () => {
     expect(habits).toEqual([first, second]);
   });
 
-  test('valid manual completions survive an invalid neighbour', async () => {
+  test('valid manual completions survive an invalid neighbor', async () => {
     const { days } = await launchWith('g1:manualCompletions:2027-01', {
       A: 5,
       B: ['?', TEST_DATE],

@@ -59,11 +59,11 @@ describe('saveBackup', () => {
     expect(getState().settings.lastBackupAt).toBe(toIsoString(toTimeMs('10:07')));
   });
 
-  test('is cancelled with the directory picker', async () => {
+  test('is canceled with the directory picker', async () => {
     const { actions, fileSystem } = await launchStore(buildStorage());
-    fileSystem.setDirectoryPickCancelled(true);
+    fileSystem.setDirectoryPickCanceled(true);
 
-    expect(await actions.saveBackup()).toEqual({ status: DataActionStatus.CANCELLED });
+    expect(await actions.saveBackup()).toEqual({ status: DataActionStatus.CANCELED });
   });
 
   test('fails without setting lastBackupAt if the file cannot be written', async () => {
@@ -122,10 +122,10 @@ test('exportHistory writes a CSV file that is named after the date', async () =>
 });
 
 describe('pickBackup', () => {
-  test('is cancelled with the file picker', async () => {
+  test('is canceled with the file picker', async () => {
     const { actions } = await launchStore(buildStorage());
 
-    expect(await actions.pickBackup()).toEqual({ status: DataActionStatus.CANCELLED });
+    expect(await actions.pickBackup()).toEqual({ status: DataActionStatus.CANCELED });
   });
 
   test('rejects a file above the size limit before reading it', async () => {

@@ -3,7 +3,7 @@ import { useHabitEditor } from '../../hooks/useHabitEditor';
 import { HabitLimitBanner } from '../shared/HabitLimitBanner';
 import { Button, ButtonRow, ListGroup, ListRow, Screen, ScreenHeader } from '../ui';
 import { CategoryField } from './CategoryField';
-import { ColourField } from './ColourField';
+import { ColorField } from './ColorField';
 import { HabitTextField } from './HabitTextField';
 import { IconField } from './IconField';
 import { NameField } from './NameField';
@@ -65,7 +65,7 @@ export function HabitEditor({ habit }) {
         <StarterChips starters={editor.starters} onSelect={editor.fillFromStarter} />
       )}
       <IconField control={control} />
-      <ColourField control={control} />
+      <ColorField control={control} />
       <CategoryField control={control} options={editor.categoryOptions} />
       <HabitTextField
         control={control}

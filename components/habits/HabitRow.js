@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useActions } from '../../context/StoreContext';
 import { useHabitDialogs } from '../../hooks/useHabitDialogs';
-import { HabitCard } from './HabitCard';
+import { HabitOverview } from './HabitOverview';
 import { SwipeableRow } from './SwipeableRow';
 
 /** actions is [{ name, label, run }]. */
@@ -13,7 +13,7 @@ function toAccessibilityProps(actions) {
   };
 }
 
-/** Owns the gestures and their screen reader actions. A completion renders only its HabitCard. */
+/** Owns the gestures and their screen reader actions. A completion renders only its HabitOverview. */
 export const HabitRow = memo(function HabitRow({ habit, index, isLast, onMove, onSwipeStart }) {
   const actions = useActions();
   const { confirmDelete } = useHabitDialogs();
@@ -42,7 +42,7 @@ export const HabitRow = memo(function HabitRow({ habit, index, isLast, onMove, o
       onArchive={archiveHabit}
       onDelete={deleteHabit}
     >
-      {(isSwiped) => <HabitCard habit={habit} actionProps={actionProps} isSwiped={isSwiped} />}
+      {(isSwiped) => <HabitOverview habit={habit} actionProps={actionProps} isSwiped={isSwiped} />}
     </SwipeableRow>
   );
 });

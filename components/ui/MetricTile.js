@@ -29,7 +29,7 @@ function useValueVariant(valueLength) {
 }
 
 /**
- * A labelled figure, for a TileGrid. tone colors the icon. Tiles with the same longestValueLength
+ * A labeled figure, for a TileGrid. tone colors the icon. Tiles with the same longestValueLength
  * shrink their values together when that many characters do not fit.
  */
 export function MetricTile({

@@ -3,7 +3,7 @@ import { spacing } from '../../design';
 import { Text } from './Text';
 
 /** An uppercase title with optional detail text at the end of the line. */
-export function SectionHeading({ title, detail, style }) {
+function SectionHeading({ title, detail, style }) {
   return (
     <View style={[styles.heading, style]}>
       <Text role="heading" aria-level={2} variant="overline" tone="muted" style={styles.text}>

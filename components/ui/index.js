@@ -18,7 +18,7 @@ export { OverlayHost } from './Overlay';
 export { ProgressBar } from './ProgressBar';
 export { contentColumnStyle, Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
-export { Section, SectionHeading } from './Section';
+export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SheetList } from './Sheet';
 export { Snackbar } from './Snackbar';

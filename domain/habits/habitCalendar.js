@@ -1,11 +1,10 @@
 import moment from 'moment';
 import { DateStatus, RECENT_DAY_COUNT } from '../../constants/habits';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { HabitResult } from '../../constants/timer';
 import { addDays, getWeekday, padTwoDigits, toMonthKey } from '../../utils/dateKeys';
 import { getCompletionCount } from '../stats/habitHistory';
 import { getWeekPosition } from '../stats/periods';
-
-const DAYS_PER_WEEK = 7;
 
 export function getDateStatus(summaries, habitId, dateKey, workingDays) {
   if (getCompletionCount(summaries, habitId, dateKey) > 0) {

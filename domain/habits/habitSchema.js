@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { object, string } from 'yup';
 import {
-  HABIT_COLOURS,
+  HABIT_COLORS,
   HABIT_ICONS,
   MAX_CATEGORY_LENGTH,
   MAX_NAME_LENGTH,
@@ -43,7 +43,7 @@ export function toFormValues({ name, icon, colour, category, note, reminderTime 
 
 /** The colour rotates with the number of habits, so that consecutive new habits differ. */
 export function createBlankFormValues(habits) {
-  const colour = HABIT_COLOURS[habits.length % HABIT_COLOURS.length].value;
+  const colour = HABIT_COLORS[habits.length % HABIT_COLORS.length].value;
   return { name: '', icon: HABIT_ICONS[0], colour, category: '', note: '', reminderTime: null };
 }
 

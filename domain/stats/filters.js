@@ -1,7 +1,7 @@
 import { DELETED_HABIT } from '../../constants/habits';
 import { DEFAULT_STATS_FILTERS, StatsRange } from '../../constants/stats';
 import { listCategories } from '../habits/categories';
-import { listActiveHabits } from '../habits/habitList';
+import { listActiveHabits, listArchivedHabits } from '../habits/habitList';
 import { getAllTimeTotal } from './monthIndex';
 
 // filters is { range: StatsRange, habitId, category }; null means all habits or all categories.
@@ -14,7 +14,7 @@ export function getFilterOptions(summaries, habits) {
   return {
     habits: [
       ...listActiveHabits(habits),
-      ...habits.filter((habit) => habit.archived),
+      ...listArchivedHabits(habits),
       ...(hasDeletedHabit ? [DELETED_HABIT] : []),
     ],
     categories: listCategories(habits),

@@ -1,4 +1,5 @@
 import { MAX_HEATMAP_LEVEL } from '../../constants/stats';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { fromDayNumber, toDayNumber, toWeekday } from '../../utils/dateKeys';
 import { getDailySummary } from './dailySummaries';
 import { getTrailingPeriod, getWeekPosition } from './periods';
@@ -24,7 +25,7 @@ export function buildFocusHeatmap({ summaries, todayKey, workingDays, firstWeekd
     focusMs,
     level: Math.ceil((focusMs / maxFocusMs) * MAX_HEATMAP_LEVEL),
     isWorkingDay: workingDays.includes(toWeekday(startDay + index)),
-    weekIndex: Math.floor((startPosition + index) / 7),
-    weekPosition: (startPosition + index) % 7,
+    weekIndex: Math.floor((startPosition + index) / DAYS_PER_WEEK),
+    weekPosition: (startPosition + index) % DAYS_PER_WEEK,
   }));
 }

@@ -1,4 +1,5 @@
 import { ChartUnit, StatsRange } from '../../constants/stats';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { addDays, getWeekday, padTwoDigits, toDayNumber } from '../../utils/dateKeys';
 import { getMonthIndexes } from './monthIndex';
 
@@ -10,7 +11,7 @@ const MAX_BAR_COUNT = 36;
 
 const MEAN_DAYS_PER_UNIT = {
   [ChartUnit.DAY]: 1,
-  [ChartUnit.WEEK]: 7,
+  [ChartUnit.WEEK]: DAYS_PER_WEEK,
   [ChartUnit.MONTH]: 365.25 / 12,
   [ChartUnit.YEAR]: 365.25,
 };
@@ -47,7 +48,7 @@ export function getPreviousPeriod(period) {
 
 /** Returns the position of dateKey, 0 to 6, in a week that starts on firstWeekday. */
 export function getWeekPosition(dateKey, firstWeekday) {
-  return (getWeekday(dateKey) - firstWeekday + 7) % 7;
+  return (getWeekday(dateKey) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 /** Returns the last date of the calendar unit that contains dateKey. */
@@ -57,7 +58,7 @@ function getUnitEndKey(dateKey, unit, firstWeekday) {
     return dateKey;
   }
   if (unit === ChartUnit.WEEK) {
-    return addDays(dateKey, 6 - getWeekPosition(dateKey, firstWeekday));
+    return addDays(dateKey, DAYS_PER_WEEK - 1 - getWeekPosition(dateKey, firstWeekday));
   }
   if (unit === ChartUnit.YEAR || month === 12) {
     return `${year}-12-31`;

@@ -1,6 +1,6 @@
 import { MAX_BACKUP_MEGABYTES } from '../../constants/backup';
 
-export const BACKUP_APP_NAME = 'Interlude';
+export const BACKUP_SIGNATURE = 'Interlude';
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 export const DAYS_PER_BATCH = 50;
 

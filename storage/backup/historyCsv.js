@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { MINUTE_MS } from '../../constants/time';
-import { HabitResult, PhaseKind, PhaseOutcome } from '../../constants/timer';
+import { HabitResult, PHASE_LABELS, PhaseOutcome } from '../../constants/timer';
 import { getHabitOrDeleted } from '../../domain/habits/habitList';
 import { getActiveMs, hasEnded } from '../../domain/timer/phases';
 import { padTwoDigits, toDateKey } from '../../utils/dateKeys';
@@ -25,12 +25,6 @@ const COLUMNS = [
   'Category',
   'Habit result',
 ];
-
-const KIND_LABELS = {
-  [PhaseKind.FOCUS]: 'Focus',
-  [PhaseKind.SHORT_BREAK]: 'Short break',
-  [PhaseKind.LONG_BREAK]: 'Long break',
-};
 
 const OUTCOME_LABELS = {
   [PhaseOutcome.COMPLETED]: 'Completed',
@@ -67,7 +61,7 @@ function createPhaseRow(habits, date, phase) {
   const isEnded = hasEnded(phase);
   return {
     Date: date,
-    Type: KIND_LABELS[phase.kind],
+    Type: PHASE_LABELS[phase.kind],
     Start: formatLocalDateTime(phase.startedAt),
     End: isEnded ? formatLocalDateTime(phase.endsAt) : null,
     'Planned minutes': phase.plannedMinutes,

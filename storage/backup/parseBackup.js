@@ -13,7 +13,7 @@ import { parseManualCompletions, parsePhases, parseRuns, parseTimer } from '../r
 import { closeAbandonedRecords, rebuildMissingRuns, reconcileTimer } from '../records/repair';
 import { parseSettings } from '../records/settings';
 import {
-  BACKUP_APP_NAME,
+  BACKUP_SIGNATURE,
   BackupRejectedError,
   DAYS_PER_BATCH,
   MAX_BACKUP_BYTES,
@@ -35,11 +35,11 @@ function parseEnvelope(fileText) {
   if (json === undefined && JSON_OBJECT_START_PATTERN.test(text)) {
     throw new BackupRejectedError(RejectionCause.TRUNCATED);
   }
-  if (json?.app === BACKUP_APP_NAME && json.formatVersion === FORMAT_VERSION) {
+  if (json?.app === BACKUP_SIGNATURE && json.formatVersion === FORMAT_VERSION) {
     return json;
   }
   const isNewer =
-    json?.app === BACKUP_APP_NAME &&
+    json?.app === BACKUP_SIGNATURE &&
     isCount(json.formatVersion) &&
     json.formatVersion > FORMAT_VERSION;
   throw new BackupRejectedError(isNewer ? RejectionCause.NEWER_FORMAT : RejectionCause.FOREIGN);

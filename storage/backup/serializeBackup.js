@@ -2,7 +2,7 @@ import { RejectionCause } from '../../constants/backup';
 import { mapInBatches } from '../batches';
 import { FORMAT_VERSION } from '../keys';
 import {
-  BACKUP_APP_NAME,
+  BACKUP_SIGNATURE,
   BackupRejectedError,
   DAYS_PER_BATCH,
   MAX_BACKUP_BYTES,
@@ -11,7 +11,7 @@ import {
 /** Returns the text of a backup file, with one line per day. days is an array in date order. */
 export async function serializeBackup({ createdAt, settings, habits, timer, days }, onProgress) {
   const header = JSON.stringify({
-    app: BACKUP_APP_NAME,
+    app: BACKUP_SIGNATURE,
     formatVersion: FORMAT_VERSION,
     createdAt,
     settings,

@@ -2,12 +2,12 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { TIME_OF_DAY_PATTERN } from '../../constants/time';
 import { isDateKey, toIsoString } from '../../utils/dateKeys';
 
-// A field parser returns the normalised value, or INVALID. These run for every record of ten years
+// A field parser returns the normalized value, or INVALID. These run for every record of ten years
 // of history, where yup and moment are too slow on Hermes.
 
 export const INVALID = Symbol('INVALID');
 
-const NORMALISED_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const NORMALIZED_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
 
@@ -68,7 +68,7 @@ export function parseInstant(value) {
   if (!(timeMs >= 0 && timeMs < MAX_INSTANT_MS)) {
     return INVALID;
   }
-  if (NORMALISED_INSTANT_PATTERN.test(value)) {
+  if (NORMALIZED_INSTANT_PATTERN.test(value)) {
     return value;
   }
   return INSTANT_PATTERN.test(value) ? toIsoString(timeMs) : INVALID;
@@ -96,7 +96,7 @@ export function createRecordParser(schema) {
 }
 
 /**
- * Returns { records, isValid, invalidIndex }. Valid records survive an invalid neighbour, and a
+ * Returns { records, isValid, invalidIndex }. Valid records survive an invalid neighbor, and a
  * repeated id is invalid. invalidIndex is the first invalid index, or null.
  */
 export function parseList(input, parseRecord, idField = 'id') {

@@ -1,7 +1,7 @@
 /** By default the user picks an empty directory and cancels the file picker. */
 export function createFakeFileSystem() {
   const writtenFiles = [];
-  let isDirectoryPickCancelled = false;
+  let isDirectoryPickCanceled = false;
   let pickedFile = null;
   let readError = null;
   let writeError = null;
@@ -22,7 +22,7 @@ export function createFakeFileSystem() {
   }
 
   return {
-    pickDirectory: async () => (isDirectoryPickCancelled ? null : { writeFile }),
+    pickDirectory: async () => (isDirectoryPickCanceled ? null : { writeFile }),
     async pickFile() {
       if (!pickedFile) return null;
       const { name, text, sizeBytes = new TextEncoder().encode(text).length } = pickedFile;
@@ -35,8 +35,8 @@ export function createFakeFileSystem() {
 
     /** Returns [{ fileName, mimeType, text }] in the order written. */
     getWrittenFiles: () => [...writtenFiles],
-    setDirectoryPickCancelled(isCancelled) {
-      isDirectoryPickCancelled = isCancelled;
+    setDirectoryPickCanceled(isCanceled) {
+      isDirectoryPickCanceled = isCanceled;
     },
     /** file is { name, text, sizeBytes? }, or null to cancel the picker. */
     setPickedFile(file) {

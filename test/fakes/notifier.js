@@ -23,7 +23,7 @@ function sortByFireTime(notificationsById) {
   return [...notificationsById.values()].sort((first, second) => first.fireAt - second.fireAt);
 }
 
-/** Simulates the operating system's notification centre, driven by clock. */
+/** Simulates the operating system's notification center, driven by clock. */
 export function createFakeNotifier({ clock, permission: initialPermission = Permission.GRANTED }) {
   const scheduledById = new Map();
   const deliveredById = new Map();

@@ -13,7 +13,7 @@ function listLabels(layout, field) {
   return layout.bars.map((bar) => bar[field]).filter((label) => label !== null);
 }
 
-test('7 daily bars are labelled with weekday initials', () => {
+test('7 daily bars are labeled with weekday initials', () => {
   const layout = calculateDailyLayout(Array(7).fill(1));
 
   expect(listLabels(layout, 'axisLabel').join('')).toBe('TWTFSSM');

@@ -7,7 +7,7 @@ import { getCurrentStreak } from '../domain/stats/streaks';
 import { useCompletionToggle } from './useCompletionToggle';
 
 /** Selects only the figures of habit, so that another habit's completion does not render the card. */
-export function useHabitCard(habit) {
+export function useHabitOverview(habit) {
   const router = useRouter();
   const toggleCompletion = useCompletionToggle(habit.id);
   const todayKey = useAppStore((state) => state.todayKey);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { DateStatus, RECENT_DAY_COUNT } from '../../constants/habits';
 import { sizes, spacing } from '../../design';
-import { useHabitCard } from '../../hooks/useHabitCard';
+import { useHabitOverview } from '../../hooks/useHabitOverview';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Icon, Text, Touchable } from '../ui';
 import { CompletionCheckbox } from './CompletionCheckbox';
@@ -15,8 +15,8 @@ function describeProgress({ recentStatuses, streak }) {
 }
 
 /** actionProps are the accessibility actions of the name button. */
-export function HabitCard({ habit, actionProps, isSwiped }) {
-  const card = useHabitCard(habit);
+export function HabitOverview({ habit, actionProps, isSwiped }) {
+  const card = useHabitOverview(habit);
   const dragProps = useDragProps();
   // Releasing a swipe, or tapping an open row to close it, is not a press on its content.
   const ignoreWhileSwiped = (onPress) => (isSwiped ? undefined : onPress);

@@ -1,18 +1,18 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { HABIT_COLOURS } from '../../constants/habits';
+import { HABIT_COLORS } from '../../constants/habits';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, sizes } from '../../design';
 import { Icon, Section, Touchable } from '../ui';
 
-export function ColourField({ control }) {
+export function ColorField({ control }) {
   const { colors } = useTheme();
   const { field } = useController({ control, name: 'colour' });
 
   return (
     <Section title="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.row}>
-        {HABIT_COLOURS.map(({ value, label }) => {
+        {HABIT_COLORS.map(({ value, label }) => {
           const isSelected = value === field.value;
           return (
             <Touchable
