@@ -1,4 +1,5 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useActions, useStoreApi } from '../context/StoreContext';
 import { isDoneInBreak } from '../domain/habits/habitCalendar';
 import { hasManualCompletion } from '../domain/habits/manualCompletions';
@@ -8,21 +9,23 @@ import { hasManualCompletion } from '../domain/habits/manualCompletions';
  * from a break is changed in that date's records, so it opens them instead.
  */
 export function useCompletionToggle(habitId) {
-  const router = useRouter();
   const store = useStoreApi();
   const actions = useActions();
 
-  return async function toggleCompletion(date) {
-    if (!(await actions.loadDay(date))) {
-      return;
-    }
-    const day = store.getState().days[date];
-    if (isDoneInBreak(day, habitId)) {
-      router.navigate(`/day/${date}`);
-    } else if (hasManualCompletion(day, habitId)) {
-      actions.removeManualCompletion({ habitId, date });
-    } else {
-      actions.addManualCompletion({ habitId, date });
-    }
-  };
+  return useCallback(
+    async (date) => {
+      if (!(await actions.loadDay(date))) {
+        return;
+      }
+      const day = store.getState().days[date];
+      if (isDoneInBreak(day, habitId)) {
+        router.navigate(`/day/${date}`);
+      } else if (hasManualCompletion(day, habitId)) {
+        actions.removeManualCompletion({ habitId, date });
+      } else {
+        actions.addManualCompletion({ habitId, date });
+      }
+    },
+    [actions, habitId, store],
+  );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useActions, useAppStore } from '../context/StoreContext';
 import { countDoneDates, getDateStatus, listWeeksOfMonth } from '../domain/habits/habitCalendar';
 import { getCompletionCount, getTotalCompletions } from '../domain/stats/habitHistory';
@@ -30,10 +30,13 @@ export function useHabitHistory(habitId) {
     };
   }
 
-  function toggleDate(dateKey) {
-    setPressedDate(dateKey);
-    toggleCompletion(dateKey);
-  }
+  const toggleDate = useCallback(
+    (dateKey) => {
+      setPressedDate(dateKey);
+      toggleCompletion(dateKey);
+    },
+    [toggleCompletion],
+  );
 
   return {
     currentStreak: getCurrentStreak(summaries, habitId, { todayKey, workingDays }),

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { DEFAULT_STATS_FILTERS } from '../constants/stats';
 import { useActions, useAppStore } from '../context/StoreContext';
@@ -6,8 +6,10 @@ import { formatRangeDates } from '../domain/stats/labels';
 import { hasHistory } from '../domain/stats/monthIndex';
 import { useStatistics } from './useStatistics';
 
+const openDay = (dateKey) => router.navigate(`/day/${dateKey}`);
+const openHabit = (habitId) => router.navigate(`/habit/${habitId}`);
+
 export function useStatsScreen() {
-  const router = useRouter();
   const { loadSummaries } = useActions();
   const problems = useAppStore((state) => state.summaryProblems);
   const [requestedFilters, setRequestedFilters] = useState(DEFAULT_STATS_FILTERS);
@@ -32,7 +34,7 @@ export function useStatsScreen() {
     updateFilters: (changes) => setRequestedFilters({ ...statistics.filters, ...changes }),
     openShare,
     openToday: () => router.navigate('/'),
-    openDay: (dateKey) => router.navigate(`/day/${dateKey}`),
-    openHabit: (habitId) => router.navigate(`/habit/${habitId}`),
+    openDay,
+    openHabit,
   };
 }

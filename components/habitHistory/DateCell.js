@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateStatus } from '../../constants/habits';
 import { useTheme } from '../../context/ThemeContext';
@@ -25,7 +26,7 @@ function describeDate({ dateKey, status, completionCount, isToday }) {
     .join(', ');
 }
 
-export function DateCell({ date, color, onPress }) {
+export const DateCell = memo(function DateCell({ color, onPress, ...date }) {
   const { colors } = useTheme();
   const isDone = date.status === DateStatus.DONE;
   const isDayOff = date.status === DateStatus.DAY_OFF;
@@ -55,7 +56,7 @@ export function DateCell({ date, color, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { height: 46, alignItems: 'center', justifyContent: 'center' },

@@ -51,7 +51,7 @@ export function MonthGrid({ weeks, color, onPressDate }) {
         <View key={week[0].dateKey} style={styles.week}>
           {week.map((date) => (
             <View key={date.dateKey} style={styles.column}>
-              {date.isInMonth && <DateCell date={date} color={color} onPress={onPressDate} />}
+              {date.isInMonth && <DateCell {...date} color={color} onPress={onPressDate} />}
             </View>
           ))}
         </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PHASE_TONES } from '../../constants/timer';
 import { useTheme } from '../../context/ThemeContext';
@@ -11,7 +12,7 @@ import { Text } from '../ui';
 const MAX_AXIS_FONT_SCALE = 1.2;
 const MAX_SEGMENTS_WITH_WIDE_GAP = 32;
 
-function Segment({ kind, offset, length, progress, gap }) {
+const Segment = memo(function Segment({ kind, offset, length, progress, gap }) {
   const color = useTheme().colors[PHASE_TONES[kind]];
 
   return (
@@ -31,7 +32,7 @@ function Segment({ kind, offset, length, progress, gap }) {
       </View>
     </View>
   );
-}
+});
 
 function AxisLabel({ children }) {
   return (

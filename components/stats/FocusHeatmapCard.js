@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_HEATMAP_LEVEL } from '../../constants/stats';
 import { useTheme } from '../../context/ThemeContext';
@@ -35,7 +35,7 @@ function Legend({ levelColors }) {
 }
 
 /** Draws the year as two half-year grids, because 53 columns are too narrow for a phone. */
-export function FocusHeatmapCard({ source, onOpenDay }) {
+export const FocusHeatmapCard = memo(function FocusHeatmapCard({ source, onOpenDay }) {
   const { colors } = useTheme();
   const days = useMemo(() => buildFocusHeatmap(source), [source]);
   const [selectedDateKey, setSelectedDateKey] = useState(null);
@@ -75,7 +75,7 @@ export function FocusHeatmapCard({ source, onOpenDay }) {
       />
     </ChartCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DELETED_HABIT } from '../../constants/habits';
 import { useTheme } from '../../context/ThemeContext';
@@ -87,7 +87,7 @@ function BreakdownRow({ row, maxCount, onOpenHabit }) {
 }
 
 /** rows are sorted by completionCount, highest first. */
-export function HabitBreakdown({ rows, onOpenHabit }) {
+export const HabitBreakdown = memo(function HabitBreakdown({ rows, onOpenHabit }) {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
   const rowCount = rows.length - rowLimit < MIN_HIDDEN_ROW_COUNT ? rows.length : rowLimit;
   const nextPageCount = Math.min(rows.length - rowCount, ROWS_PER_PAGE);
@@ -111,7 +111,7 @@ export function HabitBreakdown({ rows, onOpenHabit }) {
       )}
     </ListGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },

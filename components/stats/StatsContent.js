@@ -11,8 +11,9 @@ import { TotalsGrid } from './TotalsGrid';
 
 export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, onOpenHabit }) {
   const { filters, filterOptions, totals, chart, breakdown, selectedRow, period } = statistics;
-  // The cards below the chart start off screen, so they mount after the first frame.
+  // The cards below the chart start off screen, so they render after the rest.
   const hasPainted = useDeferredValue(true, false);
+  const breakdownRows = useDeferredValue(breakdown);
   const hasNoMatch = hasHabitFilter(filters) && totals.completionCount === 0;
   const clearFilters = () => onChangeFilters({ habitId: null, category: null });
 
@@ -37,8 +38,8 @@ export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, o
           onOpenDay={onOpenDay}
         />
       )}
-      {hasPainted && breakdown.length > 0 && (
-        <HabitBreakdown rows={breakdown} onOpenHabit={onOpenHabit} />
+      {hasPainted && breakdownRows.length > 0 && (
+        <HabitBreakdown rows={breakdownRows} onOpenHabit={onOpenHabit} />
       )}
       {hasPainted && <FocusHeatmapCard source={source} onOpenDay={onOpenDay} />}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { DayStatus } from '../../constants/timer';
 import { ActiveRun } from './ActiveRun';
 import { FinishedDay } from './FinishedDay';
@@ -5,7 +6,7 @@ import { IdleDay } from './IdleDay';
 import { OutsideWindow } from './OutsideWindow';
 
 /** The ring, controls and cards that belong to status. */
-export function DayOverview({ status, day }) {
+export const DayOverview = memo(function DayOverview({ status, day }) {
   switch (status) {
     case DayStatus.ACTIVE:
       return <ActiveRun day={day} />;
@@ -17,4 +18,4 @@ export function DayOverview({ status, day }) {
     default:
       return <OutsideWindow />;
   }
-}
+});
