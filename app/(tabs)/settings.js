@@ -6,7 +6,7 @@ import { DataSection } from '../../components/settings/DataSection';
 import { RemindersSection } from '../../components/settings/RemindersSection';
 import { TimerSection } from '../../components/settings/TimerSection';
 import { WorkingDaySection } from '../../components/settings/WorkingDaySection';
-import { Screen, ScreenHeader } from '../../components/ui';
+import { Deferred, Screen, ScreenHeader } from '../../components/ui';
 import { spacing } from '../../design';
 
 export default function SettingsRoute() {
@@ -15,10 +15,12 @@ export default function SettingsRoute() {
       <WorkingDaySection />
       <TimerSection />
       <AlertsSection />
-      <RemindersSection />
-      <AppearanceSection />
-      <DataSection />
-      <AboutSection />
+      <Deferred>
+        <RemindersSection />
+        <AppearanceSection />
+        <DataSection />
+        <AboutSection />
+      </Deferred>
     </Screen>
   );
 }

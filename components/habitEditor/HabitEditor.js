@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH } from '../../constants/habits';
 import { useHabitEditor } from '../../hooks/useHabitEditor';
 import { HabitLimitBanner } from '../shared/HabitLimitBanner';
-import { Button, ButtonRow, ListGroup, ListRow, Screen, ScreenHeader } from '../ui';
+import { Button, ButtonRow, Deferred, ListGroup, ListRow, Screen, ScreenHeader } from '../ui';
 import { CategoryField } from './CategoryField';
 import { ColorField } from './ColorField';
 import { HabitTextField } from './HabitTextField';
@@ -67,20 +67,22 @@ export function HabitEditor({ habit }) {
       <IconField control={control} />
       <ColorField control={control} />
       <CategoryField control={control} options={editor.categoryOptions} />
-      <HabitTextField
-        control={control}
-        name="note"
-        label="Note"
-        lengthLimit={MAX_NOTE_LENGTH}
-        placeholder="Optional. Shown during the break."
-        multiline
-      />
-      <ReminderField
-        control={control}
-        isAtLimit={editor.isAtReminderLimit}
-        isArchived={Boolean(habit?.archived)}
-      />
-      {habit && <HabitActions habit={habit} editor={editor} />}
+      <Deferred>
+        <HabitTextField
+          control={control}
+          name="note"
+          label="Note"
+          lengthLimit={MAX_NOTE_LENGTH}
+          placeholder="Optional. Shown during the break."
+          multiline
+        />
+        <ReminderField
+          control={control}
+          isAtLimit={editor.isAtReminderLimit}
+          isArchived={Boolean(habit?.archived)}
+        />
+        {habit && <HabitActions habit={habit} editor={editor} />}
+      </Deferred>
     </Screen>
   );
 }

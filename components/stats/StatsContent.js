@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../design';
 import { hasHabitFilter } from '../../domain/stats/filters';
+import { Deferred } from '../ui';
 import { CompletionsCard } from './CompletionsCard';
 import { FilterBar } from './FilterBar';
 import { FocusHeatmapCard } from './FocusHeatmapCard';
@@ -12,7 +13,6 @@ import { TotalsGrid } from './TotalsGrid';
 export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, onOpenHabit }) {
   const { filters, filterOptions, totals, chart, breakdown, selectedRow, period } = statistics;
   // The cards below the chart start off screen, so they render after the rest.
-  const hasPainted = useDeferredValue(true, false);
   const breakdownRows = useDeferredValue(breakdown);
   const hasNoMatch = hasHabitFilter(filters) && totals.completionCount === 0;
   const clearFilters = () => onChangeFilters({ habitId: null, category: null });
@@ -38,10 +38,12 @@ export function StatsContent({ source, statistics, onChangeFilters, onOpenDay, o
           onOpenDay={onOpenDay}
         />
       )}
-      {hasPainted && breakdownRows.length > 0 && (
-        <HabitBreakdown rows={breakdownRows} onOpenHabit={onOpenHabit} />
-      )}
-      {hasPainted && <FocusHeatmapCard source={source} onOpenDay={onOpenDay} />}
+      <Deferred>
+        {breakdownRows.length > 0 && (
+          <HabitBreakdown rows={breakdownRows} onOpenHabit={onOpenHabit} />
+        )}
+        <FocusHeatmapCard source={source} onOpenDay={onOpenDay} />
+      </Deferred>
     </View>
   );
 }

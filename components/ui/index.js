@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { Deferred } from './Deferred';
 export { Dialog } from './Dialog';
 export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmojiTile } from './EmojiTile';
