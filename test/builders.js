@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '../constants/settings';
 import { createEmptyDay } from '../domain/days';
+import { summarizeDay } from '../domain/stats/dailySummaries';
 import { advanceTimer } from '../domain/timer/advanceTimer';
 import { startDay } from '../domain/timer/commands';
 import { toDateKey } from '../utils/dateKeys';
@@ -64,6 +65,14 @@ export function listPhaseSpans(state, date = TEST_DATE) {
     ({ kind, startedAt, endsAt }) =>
       `${kind} ${formatTime(startedAt, true)}-${formatTime(endsAt, true)}`,
   );
+}
+
+export function advanceTo(state, time) {
+  return advanceTimer(state, toTimeMs(time));
+}
+
+export function summarizeTestDate(state) {
+  return summarizeDay(state.days[TEST_DATE]);
 }
 
 /** Advances state to time and applies command(state, nowMs), as the store does. */

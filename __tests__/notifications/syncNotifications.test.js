@@ -1,6 +1,6 @@
 import { Permission } from '../../constants/notifications';
 import { toTimeMs } from '../../test/builders';
-import { flushAsyncWork, startStore, stopRunningStores } from '../../test/startStore';
+import { flushAsyncWork, startRun, startStore, stopRunningStores } from '../../test/startStore';
 
 const FULL_DAY_NOTIFICATION_COUNT = 26;
 
@@ -18,7 +18,7 @@ async function enterForeground(app) {
 }
 
 test('an unchanged plan makes no schedule call', async () => {
-  const app = await startDay(await startStore());
+  const app = await startRun();
   const schedule = jest.spyOn(app.notifier, 'schedule');
 
   await enterForeground(app);
@@ -27,7 +27,7 @@ test('an unchanged plan makes no schedule call', async () => {
 });
 
 test('launch reschedules every notification', async () => {
-  const app = await startDay(await startStore());
+  const app = await startRun();
   const schedule = jest.spyOn(app.notifier, 'schedule');
 
   await app.restart();
@@ -83,11 +83,55 @@ test('a new grant schedules the whole day on foreground', async () => {
 });
 
 test('delivered notifications are dismissed on foreground', async () => {
-  const app = await startDay(await startStore());
+  const app = await startRun();
   app.appLifecycle.setActive(false);
   app.clock.setTime(toTimeMs('10:07'));
 
   await enterForeground(app);
 
   expect(app.notifier.getDeliveredNotifications()).toEqual([]);
+});
+
+test('a notification that the system dropped is scheduled again on foreground', async () => {
+  const app = await startRun();
+  await app.notifier.cancelAll();
+
+  await enterForeground(app);
+
+  expect(app.notifier.getScheduledNotifications()).toHaveLength(FULL_DAY_NOTIFICATION_COUNT);
+});
+
+test('a revoked permission cancels every notification on foreground', async () => {
+  const app = await startRun();
+  app.notifier.setPermission(Permission.DENIED);
+
+  await enterForeground(app);
+
+  expect(app.notifier.getScheduledNotifications()).toEqual([]);
+});
+
+test.each([
+  ['the stored data', (app) => app.storage.rejectReads()],
+  [
+    'the permission',
+    (app) =>
+      jest.spyOn(app.notifier, 'getPermission').mockRejectedValue(new Error('Native call failed.')),
+  ],
+])('a launch that cannot read %s keeps the pending notifications', async (_source, injectFault) => {
+  const app = await startRun();
+
+  await app.restart(() => injectFault(app));
+
+  expect(app.notifier.getScheduledNotifications()).toHaveLength(FULL_DAY_NOTIFICATION_COUNT);
+});
+
+test('a sync starts only after the previous one has settled', async () => {
+  const app = await startStore();
+  jest.spyOn(app.notifier, 'schedule').mockReturnValue(new Promise(() => {}));
+  await startDay(app);
+  const getScheduledIds = jest.spyOn(app.notifier, 'getScheduledIds');
+
+  await enterForeground(app);
+
+  expect(getScheduledIds).not.toHaveBeenCalled();
 });

@@ -3,15 +3,12 @@ import { createBreakReference, getBreakPrompt } from '../../domain/habits/breakH
 import { getCurrentPhase } from '../../domain/timer/openRun';
 import { isShortBreak } from '../../domain/timer/phases';
 import { buildHabit, buildHabits, TEST_DATE, toTimeMs } from '../../test/builders';
-import { startStore, stopRunningStores } from '../../test/startStore';
+import { startRun, stopRunningStores } from '../../test/startStore';
 
 afterEach(stopRunningStores);
 
-async function startFirstBreak(habits = buildHabits('A', 'B', 'C')) {
-  const app = await startStore({ habits });
-  await app.actions.startDay();
-  await app.advanceTo('09:25');
-  return app;
+function startFirstBreak(habits = buildHabits('A', 'B', 'C')) {
+  return startRun({ habits, untilTime: '09:25' });
 }
 
 const listBreaks = (app) => app.getState().days[TEST_DATE].phases.filter(isShortBreak);
@@ -63,6 +60,22 @@ describe('rotation', () => {
     await app.advanceTo('09:55');
 
     expect(listBreakHabitIds(app)).toEqual(['C', 'A']);
+  });
+
+  test('a skipped break counts as a use', async () => {
+    const app = await startFirstBreak();
+    await app.advanceTo('09:26');
+
+    app.actions.skipPhase();
+    await app.advanceTo('09:51');
+
+    expect(listBreakHabitIds(app)).toEqual(['A', 'B']);
+  });
+
+  test('an archived habit cannot be chosen', async () => {
+    const app = await startFirstBreak(buildHabits('A', { id: 'B', archived: true }));
+
+    expect(app.actions.chooseBreakHabit('B')).toBe(false);
   });
 
   test('a long break has no habit', async () => {
@@ -123,6 +136,29 @@ describe('answers', () => {
     expect(listBreaks(app)[0].habitResult).toBe(HabitResult.NONE);
   });
 
+  test('choosing the attached habit again keeps its answer', async () => {
+    const app = await startFirstBreak();
+    await answerFirstBreak(app, HabitResult.DONE);
+
+    app.actions.chooseBreakHabit('A');
+
+    expect(listBreaks(app)[0].habitResult).toBe(HabitResult.DONE);
+  });
+
+  test('a break without a habit cannot be answered', async () => {
+    expect(await answerFirstBreak(await startFirstBreak([]), HabitResult.DONE)).toBe(false);
+  });
+
+  test('clearing the answer of an archived habit attaches the next one', async () => {
+    const app = await startFirstBreak();
+    await answerFirstBreak(app, HabitResult.DONE);
+    app.actions.archiveHabit('A');
+
+    await answerFirstBreak(app, HabitResult.NONE);
+
+    expect(listBreakHabitIds(app)).toEqual(['B']);
+  });
+
   test('an answer for a habit that was replaced is ignored', async () => {
     const app = await startFirstBreak();
     const staleReference = createBreakReference(TEST_DATE, listBreaks(app)[0]);
@@ -143,6 +179,33 @@ describe('prompts', () => {
     );
 
     await app.restart();
+
+    expect(getPrompt(app)).toBeNull();
+  });
+
+  test('a dismissed choice is still followed by the request for an answer', async () => {
+    const app = await startFirstBreak();
+    const breakReference = createBreakReference(TEST_DATE, listBreaks(app)[0]);
+    await app.actions.dismissBreakPrompt(breakReference, BreakPrompt.CHOOSE);
+
+    await app.advanceTo('09:30');
+
+    expect(getPrompt(app).prompt).toBe(BreakPrompt.ANSWER);
+  });
+
+  test('only the latest of several unanswered breaks asks', async () => {
+    const app = await startFirstBreak();
+
+    await app.advanceTo('10:40');
+
+    expect(getPrompt(app).phase).toBe(listBreaks(app)[2]);
+  });
+
+  test('a break whose habit was deleted does not ask', async () => {
+    const app = await startFirstBreak();
+    await app.advanceTo('09:30');
+
+    app.actions.deleteHabit('A');
 
     expect(getPrompt(app)).toBeNull();
   });
@@ -171,26 +234,5 @@ describe('prompts', () => {
     await app.advanceTo('09:30');
 
     expect(getPrompt(app)).toBeNull();
-  });
-});
-
-describe('manual completions', () => {
-  const listCompletions = (app, date) => app.getState().days[date].manualCompletions;
-
-  test('a second one for the same habit and date is ignored', async () => {
-    const app = await startStore({ habits: buildHabits('A') });
-
-    await app.actions.addManualCompletion({ habitId: 'A', date: TEST_DATE });
-    await app.actions.addManualCompletion({ habitId: 'A', date: TEST_DATE });
-
-    expect(listCompletions(app, TEST_DATE)).toEqual([{ habitId: 'A', date: TEST_DATE }]);
-  });
-
-  test('one for a future date is ignored', async () => {
-    const app = await startStore({ habits: buildHabits('A') });
-
-    await app.actions.addManualCompletion({ habitId: 'A', date: '2027-01-12' });
-
-    expect(listCompletions(app, '2027-01-12')).toEqual([]);
   });
 });

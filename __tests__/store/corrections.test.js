@@ -3,18 +3,15 @@ import { RunState } from '../../constants/timer';
 import { getDailySummary } from '../../domain/stats/dailySummaries';
 import { listSessions } from '../../domain/timer/sessions';
 import { buildHabits, listPhaseSpans, TEST_DATE, toTimeMs } from '../../test/builders';
-import { startStore, stopRunningStores } from '../../test/startStore';
+import { startRun, stopRunningStores } from '../../test/startStore';
 import { toIsoString } from '../../utils/dateKeys';
 
 const NEXT_DATE = '2027-01-12';
 
 afterEach(stopRunningStores);
 
-async function runUntil(time, date) {
-  const app = await startStore({ habits: buildHabits('A', 'B', 'C') });
-  await app.actions.startDay();
-  await app.advanceTo(time, date);
-  return app;
+function runUntil(untilTime, untilDate) {
+  return startRun({ habits: buildHabits('A', 'B', 'C'), untilTime, untilDate });
 }
 
 function getSessionId(app, sessionNumber, date = TEST_DATE) {
@@ -44,6 +41,15 @@ describe('stopAfterSession', () => {
     expect(app.getState().days[TEST_DATE].runs).toMatchObject([
       { state: RunState.DONE, endedAt: toInstant('09:30') },
     ]);
+  });
+
+  test('it leaves the open run of another date', async () => {
+    const app = await runUntil('09:00', NEXT_DATE);
+    await app.actions.startDay();
+
+    await app.actions.stopAfterSession(TEST_DATE, getSessionId(app, 1));
+
+    expect(app.getState().timer.date).toBe(NEXT_DATE);
   });
 
   test('it removes later runs of the date', async () => {
@@ -113,6 +119,22 @@ describe('removeSession', () => {
     const app = await runUntil('09:26');
 
     expect(await app.actions.removeSession(TEST_DATE, getSessionId(app, 1))).toBe(false);
+  });
+
+  test('it keeps a waiting run whose only session it removes', async () => {
+    const app = await startRun({ settings: { autoStartFocus: false }, untilTime: '09:40' });
+
+    await app.actions.removeSession(TEST_DATE, getSessionId(app, 1));
+
+    expect(app.getState().days[TEST_DATE].runs).toHaveLength(1);
+  });
+
+  test('it does not count a running break as a use', async () => {
+    const app = await startRun({ habits: buildHabits('A'), untilTime: '09:56' });
+
+    await app.actions.removeSession(TEST_DATE, getSessionId(app, 1));
+
+    expect(listLastUses(app)).toEqual([null]);
   });
 
   test('it removes a finished run with its only session', async () => {

@@ -1,15 +1,8 @@
 import { AlertKind, Haptic } from '../../constants/notifications';
-import { toTimeMs } from '../../test/builders';
-import { flushAsyncWork, startStore, stopRunningStores } from '../../test/startStore';
+import { listPhaseSpans, toTimeMs } from '../../test/builders';
+import { flushAsyncWork, startRun, startStore, stopRunningStores } from '../../test/startStore';
 
 afterEach(stopRunningStores);
-
-async function startRun(settings) {
-  const app = await startStore({ settings });
-  await app.actions.startDay();
-  await flushAsyncWork();
-  return app;
-}
 
 function countPhaseHaptics(app) {
   return app.soundAndHaptics.getPlayedHaptics().filter((haptic) => haptic === Haptic.PHASE_CHANGE)
@@ -26,7 +19,7 @@ test('each phase change in the foreground gives one chime of its kind and one ha
 });
 
 test('soundOn false silences the chime only', async () => {
-  const app = await startRun({ soundOn: false });
+  const app = await startRun({ settings: { soundOn: false } });
 
   await app.advanceTo('09:25');
 
@@ -35,7 +28,7 @@ test('soundOn false silences the chime only', async () => {
 });
 
 test('vibrateOn false gives no haptic', async () => {
-  const app = await startRun({ vibrateOn: false });
+  const app = await startRun({ settings: { vibrateOn: false } });
 
   await app.advanceTo('09:25');
 
@@ -87,4 +80,30 @@ test('todayKey follows midnight', async () => {
   await app.advanceTo('00:00', '2027-01-12');
 
   expect(app.getState().todayKey).toBe('2027-01-12');
+});
+
+test('midnight loads the records of the new date', async () => {
+  const app = await startStore({ time: '23:59' });
+
+  await app.advanceTo('00:00', '2027-01-12');
+
+  expect(app.getState().days).toHaveProperty('2027-01-12');
+});
+
+test('Skip gives one chime', async () => {
+  const app = await startRun({ untilTime: '09:10' });
+
+  app.actions.skipPhase();
+  await app.advanceTo('09:10:02');
+
+  expect(app.soundAndHaptics.getPlayedChimes()).toEqual([AlertKind.BREAK]);
+});
+
+test('an action first completes the phases that elapsed since the last tick', async () => {
+  const app = await startRun();
+  app.clock.setTime(toTimeMs('09:26'));
+
+  app.actions.endDay();
+
+  expect(listPhaseSpans(app.getState())).toEqual(['Focus 09:00-09:25', 'ShortBreak 09:25-09:26']);
 });

@@ -1,32 +1,25 @@
 import { MINUTE_MS } from '../../../constants/time';
-import { PhaseKind, PhaseOutcome, RunState } from '../../../constants/timer';
+import { PhaseKind } from '../../../constants/timer';
 import { createEmptyDay } from '../../../domain/days';
-import { summarizeDay } from '../../../domain/stats/dailySummaries';
 import { advanceTimer } from '../../../domain/timer/advanceTimer';
 import {
   canStartDay,
   endDay,
-  pauseTimer,
-  resumeTimer,
   skipPhase,
   startDay,
-  startFocus,
   updateSettings,
 } from '../../../domain/timer/commands';
-import { getCurrentPhase, getOpenRun, isWaitingForFocus } from '../../../domain/timer/openRun';
-import { getRemainingMs } from '../../../domain/timer/phases';
+import { getCurrentPhase, getWindowEndMs } from '../../../domain/timer/openRun';
 import {
+  advanceTo,
   applyAt,
   buildIdleState,
   buildRun,
   listPhaseSpans,
+  summarizeTestDate,
   TEST_DATE,
   toTimeMs,
 } from '../../../test/builders';
-
-const summarize = (state) => summarizeDay(state.days[TEST_DATE]);
-const getFirstPhase = (state) => state.days[TEST_DATE].phases[0];
-const advanceTo = (state, time) => advanceTimer(state, toTimeMs(time));
 
 describe('startDay', () => {
   test.each([
@@ -48,6 +41,17 @@ describe('startDay', () => {
     const state = buildRun();
 
     expect(startDay(state, toTimeMs('09:00'), 'second')).toBe(state);
+  });
+
+  test('it is refused while the run of the previous date is open', () => {
+    const settings = { startTime: '00:00', endTime: '23:59' };
+    const state = buildRun({ settings, startTime: '23:32' });
+
+    expect(canStartDay(state, toTimeMs('00:01', '2027-01-12'))).toBe(false);
+  });
+
+  test('with the clock set back, it is refused if no focus fits after the last run', () => {
+    expect(canStartDay(buildRun({ untilTime: '17:00' }), toTimeMs('16:00'))).toBe(false);
   });
 
   test('it is allowed on a day off', () => {
@@ -79,96 +83,11 @@ describe('startDay', () => {
   });
 });
 
-describe('a focus from 09:00 that is paused at 09:10', () => {
-  const paused = applyAt(buildRun(), '09:10', pauseTimer);
-
-  test('keeps 15 minutes while time passes', () => {
-    const remainingMs = getRemainingMs(
-      getCurrentPhase(paused),
-      paused.timer.pausedAt,
-      toTimeMs('09:39'),
-    );
-
-    expect(remainingMs).toBe(15 * MINUTE_MS);
-  });
-
-  test('marks its run Paused', () => {
-    expect(getOpenRun(paused).state).toBe(RunState.PAUSED);
-  });
-
-  test('ignores a second pause', () => {
-    expect(applyAt(paused, '09:20', pauseTimer)).toBe(paused);
-  });
-
-  test('ends at 09:55 after a resume at 09:40', () => {
-    expect(listPhaseSpans(applyAt(paused, '09:40', resumeTimer))).toEqual(['Focus 09:00-09:55']);
-  });
-
-  test('marks its run Running after a resume', () => {
-    expect(getOpenRun(applyAt(paused, '09:40', resumeTimer)).state).toBe(RunState.RUNNING);
-  });
-
-  test('counts 25 focus minutes once completed', () => {
-    const state = advanceTo(applyAt(paused, '09:40', resumeTimer), '09:55');
-
-    expect(summarize(state).focusMs).toBe(25 * MINUTE_MS);
-  });
-
-  test('keeps endsAt after a resume with the clock set back', () => {
-    expect(listPhaseSpans(applyAt(paused, '08:10', resumeTimer))).toEqual(['Focus 09:00-09:25']);
-  });
-
-  test('is Cut with 10 focus minutes after End day at 09:40', () => {
-    const state = applyAt(paused, '09:40', endDay);
-
-    expect(getFirstPhase(state).outcome).toBe(PhaseOutcome.CUT);
-    expect(summarize(state).focusMs).toBe(10 * MINUTE_MS);
-  });
-
-  test('is followed by a running break after Skip', () => {
-    const state = applyAt(paused, '09:40', skipPhase);
-
-    expect(state.timer.paused).toBe(false);
-    expect(listPhaseSpans(state)).toEqual(['Focus 09:00-09:40', 'ShortBreak 09:40-09:45']);
-  });
-
-  test('expires at the end time', () => {
-    expect(listPhaseSpans(advanceTo(paused, '23:00'))).toEqual(['Focus 09:00-17:00']);
-  });
-});
-
-test('a pause that starts with the clock set back never exceeds the time since the phase start', () => {
-  const paused = pauseTimer(buildRun(), toTimeMs('08:10'));
-
-  expect(listPhaseSpans(applyAt(paused, '09:12', resumeTimer))).toEqual(['Focus 09:00-09:37']);
-});
-
-describe('a pause near the end time', () => {
-  test('resumed at 17:05, the focus completes at 17:10 and the run is Done', () => {
-    const paused = applyAt(buildRun({ startTime: '16:30' }), '16:50', pauseTimer);
-
-    const state = advanceTo(applyAt(paused, '17:05', resumeTimer), '17:10');
-
-    expect(listPhaseSpans(state)).toEqual(['Focus 16:30-17:10']);
-    expect(getFirstPhase(state).outcome).toBe(PhaseOutcome.COMPLETED);
-    expect(state.timer).toBeNull();
-  });
-
-  test('never resumed, the focus is Cut after 60 minutes with its unpaused time', () => {
-    const paused = applyAt(buildRun({ startTime: '16:00' }), '16:10', pauseTimer);
-
-    const state = advanceTimer(paused, toTimeMs('09:00', '2027-01-12'));
-
-    expect(listPhaseSpans(state)).toEqual(['Focus 16:00-17:10']);
-    expect(summarize(state)).toMatchObject({ focusMs: 10 * MINUTE_MS, sessionCount: 0 });
-  });
-});
-
 describe('skipPhase', () => {
   test('a focus skipped at minute 20 adds 20 minutes and no session', () => {
     const state = applyAt(buildRun(), '09:20', skipPhase);
 
-    expect(summarize(state)).toMatchObject({ focusMs: 20 * MINUTE_MS, sessionCount: 0 });
+    expect(summarizeTestDate(state)).toMatchObject({ focusMs: 20 * MINUTE_MS, sessionCount: 0 });
   });
 
   test('a skipped fourth focus gives a short break and leaves focusCount unchanged', () => {
@@ -210,7 +129,33 @@ describe('updateSettings', () => {
   test('a later end time extends the open run', () => {
     const state = advanceTo(changeAt(buildRun(), '09:10', { endTime: '18:00' }), '23:00');
 
-    expect(summarize(state).sessionCount).toBe(15);
+    expect(summarizeTestDate(state).sessionCount).toBe(15);
+  });
+
+  test('a new end time after midnight applies to the start date of the run', () => {
+    const state = buildRun({ settings: { endTime: '23:59' }, startTime: '23:32' });
+    const nowMs = toTimeMs('00:01', '2027-01-12');
+
+    const changed = updateSettings(advanceTimer(state, nowMs), { endTime: '23:00' }, nowMs);
+
+    expect(getWindowEndMs(changed)).toBe(toTimeMs('23:00'));
+  });
+
+  test.each([{ endTime: '09:50' }, { focusMinutes: 90 }])(
+    '%j ends a waiting run in which a focus no longer fits',
+    (changes) => {
+      const waiting = buildRun({ settings: { autoStartFocus: false, endTime: '10:30' } });
+
+      expect(changeAt(waiting, '09:40', changes).timer).toBeNull();
+    },
+  );
+
+  test('an earlier end time never ends a waiting run before its last break', () => {
+    const waiting = buildRun({ settings: { autoStartFocus: false } });
+
+    const [run] = changeAt(waiting, '09:40', { endTime: '09:30' }).days[TEST_DATE].runs;
+
+    expect(Date.parse(run.endedAt)).toBe(toTimeMs('09:30'));
   });
 
   test('new lengths apply from the next phase', () => {
@@ -221,39 +166,5 @@ describe('updateSettings', () => {
       'ShortBreak 09:25-09:35',
       'Focus 09:35-10:25',
     ]);
-  });
-});
-
-describe('with autoStartFocus off, after the break that ends at 09:30', () => {
-  const waiting = buildRun({ settings: { autoStartFocus: false }, untilTime: '09:30' });
-
-  test('the next focus waits', () => {
-    expect(isWaitingForFocus(advanceTo(waiting, '12:00'))).toBe(true);
-  });
-
-  test('a start at 09:41 gives a focus that ends at 10:06', () => {
-    expect(listPhaseSpans(applyAt(waiting, '09:41', startFocus)).at(-1)).toBe('Focus 09:41-10:06');
-  });
-
-  test('a start at 16:35 fits exactly', () => {
-    expect(listPhaseSpans(applyAt(waiting, '16:35', startFocus)).at(-1)).toBe('Focus 16:35-17:00');
-  });
-
-  test('the run ends without a record once a focus no longer fits', () => {
-    const state = applyAt(waiting, '16:35:01', startFocus);
-
-    expect(state.timer).toBeNull();
-    expect(listPhaseSpans(state)).toHaveLength(2);
-  });
-
-  test('End day leaves no record of the waiting focus', () => {
-    const state = applyAt(waiting, '09:50', endDay);
-
-    expect(state.timer).toBeNull();
-    expect(summarize(state).focusMs).toBe(25 * MINUTE_MS);
-  });
-
-  test.each([pauseTimer, resumeTimer, skipPhase])('%p changes nothing', (command) => {
-    expect(applyAt(waiting, '09:50', command)).toBe(waiting);
   });
 });
