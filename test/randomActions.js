@@ -1,8 +1,12 @@
+import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import { BreakPrompt } from '../constants/timer';
-import { createBreakReference } from '../domain/habits/breakHabit';
+import { createBreakReference, getCurrentShortBreak } from '../domain/habits/breakHabit';
+import { getNextTransitionMs } from '../domain/timer/advanceTimer';
+import { isCountingDown } from '../domain/timer/openRun';
 import { isShortBreak } from '../domain/timer/phases';
 import { listSessions } from '../domain/timer/sessions';
 import { addDays } from '../utils/dateKeys';
+import { listDateKeys } from './summaryBuilders';
 
 const NEW_HABIT_FIELDS = {
   name: 'New habit',
@@ -12,7 +16,7 @@ const NEW_HABIT_FIELDS = {
   note: '',
   reminderTime: '15:00',
 };
-const UNDO_DELAY_MS = 3000;
+const UNDO_DELAY_MS = 3 * SECOND_MS;
 
 function selectItem(items, index) {
   return items[index % items.length];
@@ -32,10 +36,14 @@ function createHabitHandler(applyToHabit) {
   };
 }
 
+/** Applies to up to three consecutive recent dates, so that streaks form and break. */
 function createCompletionHandler(actionName) {
-  return createHabitHandler((app, habitId, { index }) =>
-    app.actions[actionName]({ habitId, date: addDays(app.getState().todayKey, -(index % 5)) }),
-  );
+  return createHabitHandler(async (app, habitId, { index }) => {
+    const endKey = addDays(app.getState().todayKey, -(index % 4));
+    for (const date of listDateKeys(endKey, selectItem([1, 1, 2, 3, 3], index))) {
+      await app.actions[actionName]({ habitId, date });
+    }
+  });
 }
 
 function createSessionHandler(actionName) {
@@ -62,22 +70,34 @@ async function undoAfterDelay(app) {
  * and the parameters are random. index selects the record to which the action applies.
  */
 export const ACTION_HANDLERS = {
-  startDay: (app) => app.actions.startDay(),
+  /** Presses whichever of Start day, Start focus and Resume applies. */
+  async continueDay(app) {
+    await app.actions.startDay();
+    app.actions.startFocus();
+    app.actions.resumeTimer();
+  },
+  async waitForPhaseEnds(app, { index }) {
+    for (let count = 0; count <= index % 8 && isCountingDown(app.getState()); count += 1) {
+      await app.advanceToMs(getNextTransitionMs(app.getState()) + SECOND_MS);
+    }
+  },
   async startLaterDay(app, { index }) {
     const dayOffset = selectItem([1, 1, 1, 2, 9, 25], index);
     const time = selectItem(['09:00', '09:00', '09:00', '16:10', '23:10'], index);
     await app.advanceTo(time, addDays(app.getState().todayKey, dayOffset));
     await app.actions.startDay();
   },
-  startFocus: (app) => app.actions.startFocus(),
   pause: (app) => app.actions.pauseTimer(),
-  resume: (app) => app.actions.resumeTimer(),
+  async pauseAndResume(app, { index }) {
+    app.actions.pauseTimer();
+    await app.advanceToMs(app.clock.getNowMs() + (index + 1) * MINUTE_MS);
+    app.actions.resumeTimer();
+  },
   skip: (app) => app.actions.skipPhase(),
   skipAndUndo(app) {
     app.actions.skipPhase();
     return undoAfterDelay(app);
   },
-  undo: (app) => app.actions.undoLastAction(),
   endDay: (app) => app.actions.endDay(),
   restart: (app) => app.restart(),
   updateSettings: (app, { settings }) => app.actions.updateSettings(settings),
@@ -90,7 +110,12 @@ export const ACTION_HANDLERS = {
   }),
   restoreHabit: createHabitHandler((app, id) => app.actions.restoreHabit(id)),
   deleteHabit: createHabitHandler((app, id) => app.actions.deleteHabit(id)),
-  chooseHabit: createHabitHandler((app, id) => app.actions.chooseBreakHabit(id)),
+  chooseHabit: createHabitHandler((app, id) => {
+    if (getCurrentShortBreak(app.getState()) === null) {
+      app.actions.skipPhase();
+    }
+    app.actions.chooseBreakHabit(id);
+  }),
   changeCategory: createHabitHandler((app, id) =>
     app.actions.updateHabit(id, { category: 'Mind' }),
   ),

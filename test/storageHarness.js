@@ -96,6 +96,12 @@ export async function launchWithNotifications() {
   return app;
 }
 
+export async function saveBackupText(app) {
+  await app.actions.saveBackup();
+  await waitForWrites();
+  return app.fileSystem.getWrittenFiles().at(-1).text;
+}
+
 /** Returns storage and an array that receives a copy of its entries after every single write. */
 export function recordWrites(storage) {
   const snapshots = [];

@@ -18,11 +18,9 @@ const HABITS = buildHabits(
 
 /** These keep a run open and fill the history, without which most other actions do not apply. */
 const FREQUENT_ACTION_NAMES = [
-  'startDay',
+  'continueDay',
   'startLaterDay',
-  'startFocus',
-  'resume',
-  'skip',
+  'waitForPhaseEnds',
   'answerBreaks',
   'addManualCompletion',
 ];

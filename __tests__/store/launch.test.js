@@ -1,5 +1,12 @@
 import { getCurrentPhase } from '../../domain/timer/openRun';
-import { buildStorage, buildStoredData, disposeAll, launchStore } from '../../test/storageHarness';
+import {
+  buildStorage,
+  buildStoredData,
+  disposeAll,
+  launchStore,
+  waitForWrites,
+} from '../../test/storageHarness';
+import { readStoredSettings } from '../../test/storedData';
 
 afterEach(disposeAll);
 
@@ -22,4 +29,36 @@ describe('a running break whose habit was lost', () => {
 
     expect(getCurrentPhase(getState()).habitId).toBe('B');
   });
+});
+
+describe('while unreadable data is not accepted', () => {
+  const launchWithCorruptHabits = () => launchStore(buildStorage(undefined, { 'g1:habits': '[' }));
+
+  test('an action changes nothing', async () => {
+    const { actions } = await launchWithCorruptHabits();
+
+    expect(actions.pauseTimer()).toBe(false);
+  });
+
+  test('completing Onboarding saves the schedule', async () => {
+    const { actions, storage } = await launchWithCorruptHabits();
+
+    await actions.completeOnboarding({ endTime: '18:00' });
+    await waitForWrites();
+
+    expect((await readStoredSettings(storage)).endTime).toBe('18:00');
+  });
+});
+
+test('a failed save is retried when the app moves to the background', async () => {
+  const { actions, appLifecycle, getState, storage } = await launchStore(buildStorage());
+  storage.rejectWrites();
+  actions.pauseTimer();
+  await waitForWrites();
+  storage.clearFaults();
+
+  appLifecycle.setActive(false);
+  await waitForWrites();
+
+  expect(getState().hasSaveFailed).toBe(false);
 });
