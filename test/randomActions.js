@@ -99,6 +99,10 @@ export const ACTION_HANDLERS = {
     return undoAfterDelay(app);
   },
   endDay: (app) => app.actions.endDay(),
+  endDayAndStartAgain(app) {
+    app.actions.endDay();
+    return app.actions.startDay();
+  },
   restart: (app) => app.restart(),
   updateSettings: (app, { settings }) => app.actions.updateSettings(settings),
 

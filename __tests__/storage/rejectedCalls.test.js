@@ -85,6 +85,15 @@ describe('a rejected read', () => {
     expect(getCorruptCopies(storage).map(([, text]) => text)).toEqual([originalText]);
   });
 
+  test('of the phases causes no repair of the open run if they are readable again', async () => {
+    const { storage, repository } = await launchWithRejectedRead(`g1:phases:${TEST_DATE}`);
+
+    storage.clearFaults();
+    await repository.acceptUnreadableData();
+
+    expect(storage.getWrites()).toEqual([]);
+  });
+
   test('of an accepted key is copied if storage recovers before the retry', async () => {
     const { storage, repository } = await launchWithRejectedRead('g1:habits');
     const originalText = storage.getEntries()['g1:habits'];
