@@ -11,6 +11,9 @@ export const sizes = {
   tabBar: 58,
 };
 
+/** Below this window width, controls drop icons and shorten labels to stay on one line. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 export const durationsMs = { fast: 150, normal: 200, slow: 250 };
 
 /**

@@ -8,6 +8,15 @@ export const fontFamilies = {
 
 const { medium, semibold, bold } = fontFamilies;
 
+const label = { fontFamily: medium, fontSize: 13, lineHeight: 18 };
+const overline = {
+  fontFamily: semibold,
+  fontSize: 12,
+  lineHeight: 17,
+  letterSpacing: 1.1,
+  textTransform: 'uppercase',
+};
+
 export const textStyles = {
   countdown: { fontFamily: semibold, fontSize: 62, lineHeight: 72, letterSpacing: -1.5 },
   hero: { fontFamily: bold, fontSize: 46, lineHeight: 54, letterSpacing: -1.5 },
@@ -20,24 +29,20 @@ export const textStyles = {
   button: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: semibold, fontSize: 15, lineHeight: 21 },
-  label: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
+  label,
   labelStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: medium, fontSize: 12, lineHeight: 17 },
   captionStrong: { fontFamily: semibold, fontSize: 12, lineHeight: 17 },
-  overline: {
-    fontFamily: semibold,
-    fontSize: 12,
-    lineHeight: 17,
-    letterSpacing: 1.1,
-    textTransform: 'uppercase',
-  },
+  overline,
+  ringLabel: { ...overline },
+  ringCaption: { ...label },
   tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
 };
 
 /** Above this system text scale, layouts give up columns and fixed headers. */
 export const LARGE_FONT_SCALE = 1.4;
 
-/** Limits on the system text scale, for text that is already large or sits in the tab bar. */
+/** Limits on the system text scale, for text that is already large or has a fixed frame. */
 export const maxFontScales = {
   countdown: 1.1,
   hero: 1.1,
@@ -46,5 +51,7 @@ export const maxFontScales = {
   metric: 1.4,
   metricCompact: 1.4,
   heading: 1.6,
+  ringLabel: 1.3,
+  ringCaption: 1.3,
   tab: 1.3,
 };

@@ -76,3 +76,21 @@ test('Undo is reachable above the open sheet', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Session 1 of 4', { exact: true })).toBeVisible();
 });
+
+test('the break sheet scrolls to the pre-selected one of 100 habits', async ({ page }) => {
+  test.slow();
+  await openPreview(page, { fixture: 'irregular', time: '2027-01-11T09:00' });
+  await startDay(page);
+
+  await advanceTo(page, '09:26');
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Back on a day that a link opened leads to Today', async ({ page }) => {
+  await openPreview(page, { route: '/day/2027-01-08', fixture: 'sample' });
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+});

@@ -114,3 +114,13 @@ test('scrolling to the end of 100 habits keeps most rows unmounted', async ({ pa
 
   await expect.poll(() => getRowNames(page).count()).toBeLessThan(60);
 });
+
+test('a calendar date is a 44-point target at 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { route: '/habits', fixture: 'sample' });
+
+  await page.getByRole('button', { name: /^Stretch history/ }).click();
+
+  const { width } = await page.getByRole('checkbox', { name: /, today/ }).boundingBox();
+  expect(width).toBeGreaterThanOrEqual(44);
+});

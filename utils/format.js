@@ -27,6 +27,13 @@ export function formatTimeOfDay(timeOfDay, uses24HourClock) {
   return formatMinutesOfDay(toMinutesOfDay(timeOfDay), uses24HourClock);
 }
 
+/** Formats two "HH:mm" settings as "09:00 – 17:30" or "9 am – 5:30 pm". */
+export function formatTimeRange(startTime, endTime, uses24HourClock) {
+  return [startTime, endTime]
+    .map((time) => formatTimeOfDay(time, uses24HourClock).replace(':00 ', ' '))
+    .join(' – ');
+}
+
 /** Formats as "mm:ss", rounded up so that "00:00" appears only when no time remains. */
 export function formatCountdown(durationMs) {
   const seconds = Math.ceil(durationMs / SECOND_MS);

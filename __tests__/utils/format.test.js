@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '../../constants/time';
-import { formatCount, formatCountdown, formatDuration, formatTimeOfDay } from '../../utils/format';
+import {
+  formatCount,
+  formatCountdown,
+  formatDuration,
+  formatTimeOfDay,
+  formatTimeRange,
+} from '../../utils/format';
 
 test.each([
   ['00:05', '12:05 am'],
@@ -32,4 +38,11 @@ test.each([
   [1, '1 session'],
 ])('a count of %d is "%s"', (count, expected) => {
   expect(formatCount(count, 'session')).toBe(expected);
+});
+
+test.each([
+  [true, '09:00 – 17:30'],
+  [false, '9 am – 5:30 pm'],
+])('formatTimeRange with uses24HourClock %s gives "%s"', (uses24HourClock, expectedText) => {
+  expect(formatTimeRange('09:00', '17:30', uses24HourClock)).toBe(expectedText);
 });

@@ -57,7 +57,7 @@ export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onCha
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingVertical: spacing.md },
+  row: { gap: 6, paddingVertical: spacing.md },
   swatch: { width: 4, height: 32, borderRadius: radii.pill },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

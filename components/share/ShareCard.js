@@ -59,7 +59,7 @@ function FeaturedHabit({ row: { habit, streak }, label, scale }) {
       </View>
       {streak > 0 && (
         <View style={[styles.row, streakStyle]}>
-          <Icon name="flame" size={14 * scale} tone="focus" />
+          <Icon name="flame" size={14 * scale} maxScale={1} tone="focus" />
           <CardText type="smallTitle" scale={scale}>
             {formatCount(streak, 'day')}
           </CardText>

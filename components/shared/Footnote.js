@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { textStyles } from '../../design';
 import { Icon, Text } from '../ui';
+
+const CAPTION_LINE_HEIGHT = 17;
 
 /** Small muted text below a group or a button. */
 export function Footnote({ icon, centered = false, children }) {
-  const lineHeight = textStyles.caption.lineHeight * useTheme().fontScale;
+  const lineHeight = CAPTION_LINE_HEIGHT * useTheme().fontScale;
 
   return (
     <View style={[styles.row, centered && styles.centered]}>

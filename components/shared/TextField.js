@@ -74,6 +74,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderRadius: radii.input,
+    // The border already shows focus, and an outline would cover its error color.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
 });

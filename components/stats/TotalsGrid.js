@@ -1,14 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import { ChartUnit } from '../../constants/stats';
+import { NARROW_WINDOW_WIDTH } from '../../design';
 import { hasHabitFilter } from '../../domain/stats/filters';
 import { formatAverage, formatChange } from '../../domain/stats/labels';
 import { countUnits } from '../../domain/stats/periods';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Footnote } from '../shared/Footnote';
 import { MetricTile, TileGrid } from '../ui';
-
-/** In a narrower window "Focus minutes" would wrap. */
-const MIN_FULL_LABEL_WIDTH = 360;
 
 function describeTotal(field, { totals, changes, period }) {
   const detail = changes
@@ -30,7 +28,7 @@ function buildStreakTile({ topStreak, bestStreak }) {
 
 export function TotalsGrid({ statistics }) {
   const { width } = useWindowDimensions();
-  const focusLabel = width < MIN_FULL_LABEL_WIDTH ? 'Focus mins' : 'Focus minutes';
+  const focusLabel = width < NARROW_WINDOW_WIDTH ? 'Focus mins' : 'Focus minutes';
   const tiles = [
     {
       icon: 'hourglass',

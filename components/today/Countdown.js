@@ -24,8 +24,9 @@ function describeRun(timer, phase) {
   if (phase === null) {
     return { label: 'Break over', tone: 'focus', caption: `Next: ${position.toLowerCase()}` };
   }
+  const pausedLabel = isFocus(phase) ? 'Focus paused' : 'Break paused';
   return {
-    label: timer.paused ? `${PHASE_LABELS[phase.kind]} paused` : PHASE_LABELS[phase.kind],
+    label: timer.paused ? pausedLabel : PHASE_LABELS[phase.kind],
     tone: timer.paused ? 'muted' : PHASE_TONES[phase.kind],
     caption: isFocus(phase) ? position : `Next: ${position.toLowerCase()}`,
   };
@@ -54,7 +55,7 @@ export function Countdown({ idleCaption }) {
   return (
     <ProgressRing
       {...describeRun(timer, phase)}
-      fraction={phase === null ? 1 : displayedMs / getPlannedMs(phase)}
+      fraction={phase === null ? 0 : displayedMs / getPlannedMs(phase)}
       footer={
         <CycleIndicator completedCount={isCycleComplete ? SESSIONS_PER_CYCLE : timer.focusCount} />
       }

@@ -7,17 +7,24 @@ import { Text } from '../ui';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+const SHORT_WINDOW_HEIGHT = 640;
+const SHORT_WINDOW_DIAMETER = 236;
 const PHONE_DIAMETER = 264;
 const TABLET_DIAMETER = 320;
 const STROKE_WIDTH = 14;
-const MAX_FONT_SCALE = 1.3;
 const TIMING = { duration: durationsMs.slow };
+
+function getDiameter({ width, height, fontScale }) {
+  if (height < SHORT_WINDOW_HEIGHT && fontScale <= 1) {
+    return SHORT_WINDOW_DIAMETER;
+  }
+  return width > sizes.maxContentWidth ? TABLET_DIAMETER : PHONE_DIAMETER;
+}
 
 /** A ring filled clockwise to fraction, around label, children (the figure), caption and footer. */
 export function ProgressRing({ tone, fraction, label, caption, footer, children }) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const diameter = width > sizes.maxContentWidth ? TABLET_DIAMETER : PHONE_DIAMETER;
+  const diameter = getDiameter(useWindowDimensions());
   const color = getToneColor(colors, tone);
   const center = diameter / 2;
   const circleProps = { cx: center, cy: center, r: center - STROKE_WIDTH / 2, fill: 'none' };
@@ -44,11 +51,11 @@ export function ProgressRing({ tone, fraction, label, caption, footer, children 
           )}
         </Svg>
       </View>
-      <Text variant="overline" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="ringLabel" tone={tone}>
         {label}
       </Text>
       {children}
-      <Text variant="label" tone="secondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="ringCaption" tone="secondary" align="center">
         {caption}
       </Text>
       {footer}

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
+import { NARROW_WINDOW_WIDTH } from '../../design';
 import { isWaitingForFocus } from '../../domain/timer/openRun';
 import { Button, ButtonRow, DoubleTapGuard } from '../ui';
 
@@ -9,6 +10,7 @@ export function TimerControls() {
   const actions = useActions();
   const isPaused = useAppStore((state) => state.timer?.paused);
   const isWaiting = useAppStore(isWaitingForFocus);
+  const hasIcons = useWindowDimensions().width >= NARROW_WINDOW_WIDTH;
 
   function getPrimaryAction() {
     if (isWaiting) {
@@ -32,14 +34,16 @@ export function TimerControls() {
     }
   }
 
+  const { icon, ...primaryAction } = getPrimaryAction();
+
   return (
     <View>
       <ButtonRow weights={[4, 1, 1]}>
-        <Button {...getPrimaryAction()} />
+        <Button icon={hasIcons && icon} {...primaryAction} />
         {!isWaiting && (
           <Button
             label="Skip"
-            icon="skip-forward"
+            icon={hasIcons && 'skip-forward'}
             variant="secondary"
             onPress={actions.skipPhase}
           />

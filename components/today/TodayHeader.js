@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useAppStore } from '../../context/StoreContext';
-import { formatDate, formatTimeOfDay } from '../../utils/format';
+import { formatDate, formatTimeRange } from '../../utils/format';
 import { Chip, ScreenHeader } from '../ui';
 
 export function TodayHeader({ date }) {
   const { startTime, endTime } = useAppStore((state) => state.settings);
   const { uses24HourClock } = useAppStore((state) => state.devicePreferences);
-  const dayWindow = [startTime, endTime]
-    .map((time) => formatTimeOfDay(time, uses24HourClock))
-    .join(' – ');
+  const dayWindow = formatTimeRange(startTime, endTime, uses24HourClock);
 
   return (
     <ScreenHeader

@@ -30,7 +30,12 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={15} tone={iconTone ?? tone} />}
-      <Text variant="labelStrong" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="labelStrong"
+        tone={tone}
+        numberOfLines={onPress ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} tone={iconTone ?? tone} />}

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { ...wrappingTextStyle, paddingVertical: spacing.xs },
+  text: { ...wrappingTextStyle, paddingVertical: 6 },
   value: { flexShrink: 1 },
 });

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing } from '../../design';
+import { LARGE_FONT_SCALE, radii, sizes, spacing } from '../../design';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** options is [{ value, label }]. label names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  // Equal widths would push a segment with large text onto a second line.
+  const minWidth =
+    fontScale > LARGE_FONT_SCALE ? sizes.touchTarget : `${Math.floor(100 / options.length)}%`;
 
   return (
     <View
@@ -23,7 +26,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, { minWidth: `${Math.floor(100 / options.length)}%` }]}
+            style={[styles.target, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
               <Text

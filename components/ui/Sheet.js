@@ -1,57 +1,27 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { durationsMs, radii, sizes, spacing } from '../../design';
+import { durationsMs, sizes, spacing } from '../../design';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Overlay, useIsOverlayExiting } from './Overlay';
-import { Text } from './Text';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetFooter,
+  SheetHandle,
+  SheetPartsContext,
+} from './sheetParts';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
-// BottomSheet takes component types, and a new type would remount its subtree. The footer content
-// therefore arrives through a context.
-const FooterContext = createContext(null);
 const IsOpenContext = createContext(false);
 
 /** Enough rows to fill a sheet on a phone. */
 const INITIAL_ROW_COUNT = 14;
-
-function SheetFooter(footerProps) {
-  return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
-}
-
-function SheetBackdrop(backdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close"
-      accessibilityHint="Closes the sheet"
-    />
-  );
-}
-
-function SheetBackground({ style }) {
-  const { colors } = useTheme();
-
-  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
-}
-
-function SheetHandle() {
-  const { colors } = useTheme();
-
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.handleBar, { backgroundColor: colors.outline }]} />
-    </View>
-  );
-}
 
 function SheetContent({
   title,
@@ -70,6 +40,7 @@ function SheetContent({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + spacing.md;
   const [isOpen, setIsOpen] = useState(false);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: durationsMs.slow });
   const isExiting = useIsOverlayExiting();
   const handleClose = isExiting ? undefined : onClose;
   useAndroidBackButton(handleClose);
@@ -83,7 +54,7 @@ function SheetContent({
   // The library locks the scroll position until the sheet has opened.
   useEffect(() => {
     if (isOpen && initialScrollOffset > 0) {
-      scrollRef.current.scrollTo({ y: initialScrollOffset });
+      scrollRef.current.scrollTo({ y: initialScrollOffset, animated: false });
     }
   }, [isOpen, initialScrollOffset]);
 
@@ -105,13 +76,14 @@ function SheetContent({
       onLayout={(event) => setHostWidth(event.nativeEvent.layout.width)}
       style={StyleSheet.absoluteFill}
     >
-      <FooterContext value={footerElement}>
+      <SheetPartsContext value={{ title, detail, footerElement }}>
         <BottomSheet
           ref={sheetRef}
           // The default, true, hides the sheet's children from VoiceOver.
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
+          animationConfigs={animationConfigs}
           enablePanDownToClose
           topInset={insets.top + sizes.button + spacing.lg}
           backdropComponent={SheetBackdrop}
@@ -126,23 +98,11 @@ function SheetContent({
             <View
               style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
             >
-              {Boolean(title) && (
-                <View style={styles.header}>
-                  <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-                    {title}
-                  </Text>
-                  {Boolean(detail) && (
-                    <Text variant="label" tone="secondary">
-                      {detail}
-                    </Text>
-                  )}
-                </View>
-              )}
               <IsOpenContext value={isOpen}>{children}</IsOpenContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-      </FooterContext>
+      </SheetPartsContext>
       <DoubleTapGuard key={isExiting} />
     </View>
   );
@@ -150,7 +110,7 @@ function SheetContent({
 
 /**
  * Open while mounted, above the tab bar but below native modals. It is as tall as its content, up
- * to the space that a Snackbar needs; then children scroll above footer. onClose must unmount it.
+ * to the space that a Snackbar needs; then children scroll between title and footer. onClose must unmount it.
  * label names a sheet that has no title.
  */
 export function Sheet(props) {
@@ -170,21 +130,6 @@ export function SheetList({ items, renderItem, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    pointerEvents: 'none',
-  },
-  handle: { alignItems: 'center', paddingVertical: 10 },
-  handleBar: { width: 40, height: 4, borderRadius: radii.pill },
   content: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  title: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.md },
 });

@@ -1,13 +1,33 @@
 const { dragRow, LONG_PRESS_MS, swipeRow } = require('../support/habits');
 const { completeOnboarding } = require('../support/onboarding');
-const { openTab, scrollTo } = require('../support/preview');
+const { openTab, relaunchPreview, scrollTo } = require('../support/preview');
 const { pressButton } = require('../support/today');
 
 const HABITS = { route: '/habits', fixture: 'sample' };
+const REMINDER_LIMIT = 20;
 const NEW_HABIT = { ...HABITS, route: '/habit/new' };
 
 async function openEmptyList(page) {
   await completeOnboarding(page);
+  await openTab(page, 'Habits');
+}
+
+async function fillReminderLimit(page) {
+  await openEmptyList(page);
+  await pressButton(page, 'Add Stretch');
+  await pressButton(page, 'Show my habits');
+  await page.evaluate(async (reminderCount) => {
+    const { storage } = globalThis.previewServices;
+    const [habit] = JSON.parse(await storage.getItem('g1:habits'));
+    const habits = Array.from({ length: reminderCount }, (_, order) => ({
+      ...habit,
+      id: crypto.randomUUID(),
+      order,
+      reminderTime: '15:00',
+    }));
+    await storage.setItem('g1:habits', JSON.stringify(habits));
+  }, REMINDER_LIMIT);
+  await relaunchPreview(page);
   await openTab(page, 'Habits');
 }
 
@@ -55,10 +75,14 @@ module.exports = [
     },
   },
   {
-    name: 'editor-limits',
-    query: { ...NEW_HABIT, fixture: 'irregular' },
-    prepare: (page) => scrollTo(page.getByRole('switch', { name: 'Daily reminder' })),
+    name: 'editor-reminder-limit',
+    async prepare(page) {
+      await fillReminderLimit(page);
+      await pressButton(page, 'Add');
+      await scrollTo(page.getByText(/^Up to 20 habits/));
+    },
   },
+  { name: 'editor-habit-limit', query: { ...NEW_HABIT, fixture: 'irregular' } },
   {
     name: 'editor-discard-confirmation',
     query: HABITS,

@@ -1,5 +1,5 @@
 const { chooseBackup, saveBackup } = require('../support/backup');
-const { expect, openTab } = require('../support/preview');
+const { expect, openTab, relaunchPreview } = require('../support/preview');
 const { pressButton } = require('../support/today');
 
 const SETTINGS = { route: '/settings', fixture: 'sample', time: '2027-01-11T08:00' };
@@ -13,7 +13,7 @@ async function pickInvalidEndTime(page) {
 
 async function relaunchWithItem(page, key, value) {
   await page.evaluate((item) => globalThis.previewServices.storage.setItem(...item), [key, value]);
-  await page.reload();
+  await relaunchPreview(page);
   await expect(page.getByRole('heading')).toBeVisible();
 }
 

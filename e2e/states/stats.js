@@ -55,6 +55,7 @@ module.exports = [
     query: STATS,
     async prepare(page) {
       await chooseOption(page, 'All');
+      await pressButton(page, /^Show \d+ more/);
       await scrollTo(page.getByText('Deleted habit'));
     },
   },

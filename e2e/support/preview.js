@@ -27,6 +27,11 @@ async function openPreview(page, { route = '/', ...query } = {}) {
   await page.waitForFunction(() => globalThis.previewServices?.appLifecycle.isSplashScreenHidden());
 }
 
+/** Opens the first address again. A reload would lose the query, which navigation has removed. */
+async function relaunchPreview(page) {
+  await page.goto(await page.evaluate(() => performance.getEntriesByType('navigation')[0].name));
+}
+
 /** The app shows the new time at its next tick, within a second. */
 function advanceTime(page, durationMs) {
   return page.evaluate((value) => globalThis.previewServices.clock.advanceTime(value), durationMs);
@@ -50,6 +55,7 @@ module.exports = {
   getScheduledNotifications,
   openPreview,
   openTab,
+  relaunchPreview,
   scrollTo,
   test,
 };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { summarizeDay } from '../../../domain/stats/dailySummaries';
 import { hasSessionEnded, listSessions } from '../../../domain/timer/sessions';
 import { getRecordedWindow } from '../../../domain/timer/timeline';
@@ -50,6 +51,7 @@ export function DayRecords({ day }) {
         tone="secondary"
         title="Nothing on this day"
         message="Finished sessions and completed habits appear here."
+        style={styles.empty}
       />
     );
   }
@@ -79,3 +81,7 @@ export function DayRecords({ day }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { marginVertical: 'auto' },
+});
