@@ -47,6 +47,16 @@ describe('with skipRemindersOnceDone', () => {
     expect(await listSchedule(app)).toEqual([[toTimeMs('15:00', NEXT_DATE), Repeat.DAILY]]);
   });
 
+  test('the next date restores it even if its records were already loaded', async () => {
+    const app = await completeHabitWithReminder(settings);
+    await app.actions.loadDay(NEXT_DATE);
+    await flushAsyncWork();
+
+    await app.advanceTo('08:00', NEXT_DATE);
+
+    expect(await listSchedule(app)).toEqual([[toTimeMs('15:00', NEXT_DATE), Repeat.DAILY]]);
+  });
+
   test('dated reminders beyond the first yield their slots to phases', async () => {
     const app = await completeHabitWithReminder({
       ...settings,

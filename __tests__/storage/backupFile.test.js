@@ -70,6 +70,12 @@ test('the preview gives the time, the habit count and the days', async () => {
   });
 });
 
+test('a backup is restored as onboarded', async () => {
+  const text = editBackup((json) => delete json.settings.onboarded);
+
+  expect((await parseBackup(text)).settings.onboarded).toBe(true);
+});
+
 describe('a run that was active', () => {
   test('ends at the time of the backup', async () => {
     const { runs } = (await parseBackup(backupText)).days.at(-1);
@@ -81,6 +87,14 @@ describe('a run that was active', () => {
     const { phases } = (await parseBackup(backupText)).days.at(-1);
 
     expect(phases.at(-1)).toMatchObject({ outcome: PhaseOutcome.CUT, endsAt: CREATED_AT });
+  });
+
+  test('records the use of the habit in the break that it cuts', async () => {
+    const cutAt = toIsoString(toTimeMs('10:27'));
+
+    const { habits } = await parseBackup(editBackup((json) => (json.createdAt = cutAt)));
+
+    expect(habits[0].lastUsedAt).toBe(cutAt);
   });
 
   test('first completes the phases that had elapsed', async () => {

@@ -3,6 +3,7 @@ import {
   disposeAll,
   getCorruptCopies,
   launchRepository,
+  OLD_DATE,
   readEverything,
 } from '../../test/storageHarness';
 import {
@@ -76,4 +77,25 @@ describe.each([
 
     expect(storage.getEntries()[key]).toBe(text);
   });
+});
+
+test('a second corrupt value in the same millisecond gets its own copy', async () => {
+  const storage = buildStorage(undefined, { 'g1:habits': '[' });
+  await launchRepository(storage);
+  await storage.setItem('g1:habits', '{');
+
+  await launchRepository(storage);
+
+  expect(getCorruptCopies(storage).map(([, text]) => text)).toEqual(['[', '{']);
+});
+
+test('loading a corrupt old date leaves its value and its summary', async () => {
+  const storage = buildStorage(undefined, { [`g1:phases:${OLD_DATE}`]: '[' });
+  const entries = storage.getEntries();
+  const { repository } = await launchRepository(storage);
+
+  await repository.loadDay(OLD_DATE);
+  await repository.flush();
+
+  expect(storage.getEntries()).toMatchObject(entries);
 });

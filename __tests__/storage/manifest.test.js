@@ -7,6 +7,8 @@ import {
   disposeAll,
   launchRepository,
   launchStore,
+  OLD_DATE,
+  readEverything,
 } from '../../test/storageHarness';
 import { acceptAndOverwriteEveryKey } from '../../test/storageKeys';
 
@@ -43,6 +45,26 @@ describe('the manifest', () => {
       ...buildStorage().getEntries(),
       'g2:habits': '[]',
     });
+  });
+
+  test.each([
+    ['the highest generation with settings', { 'g1:settings': '{}', 'g2:settings': '{}' }, 2],
+    ['the lowest generation if none has settings', { 'g1:habits': '[]', 'g2:habits': '[]' }, 1],
+  ])('is rebuilt to name %s', async (_rule, entries, expectedGeneration) => {
+    const storage = createMemoryStorage({ ...entries, manifest: '' });
+
+    await launchRepository(storage);
+
+    expect(JSON.parse(storage.getEntries().manifest).activeGeneration).toBe(expectedGeneration);
+  });
+
+  test('that was rebuilt leaves no key of an incomplete generation in a restore', async () => {
+    const storage = buildStorage(undefined, { manifest: '', [`g2:phases:${OLD_DATE}`]: '[' });
+    const { repository } = await launchRepository(storage);
+
+    await repository.replaceAllData({ settings: buildSettings(), habits: [], days: [] });
+
+    expect((await readEverything(storage.getEntries())).problems).toEqual([]);
   });
 
   test('blocks a restore while neither it nor the key list can be read', async () => {

@@ -136,6 +136,22 @@ describe('saveChanges', () => {
     expect(saveStatuses).toEqual([true, false]);
   });
 
+  test('the retry delay doubles from 1 second up to 30', async () => {
+    const storage = buildStorage();
+    const { repository } = await launchRepository(storage);
+    jest.useFakeTimers({ now: 0 });
+    const attemptSeconds = [];
+    jest.spyOn(storage, 'setItem').mockImplementation(async () => {
+      attemptSeconds.push(Date.now() / SECOND_MS);
+      throw new Error('disk full');
+    });
+
+    repository.saveChanges({ habits: [] });
+    await jest.advanceTimersByTimeAsync(100 * SECOND_MS);
+
+    expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+  });
+
   test('a save into a month whose read was rejected is completed by the retry', async () => {
     const storage = buildStorage();
     const { repository } = await launchRepository(storage);
@@ -171,6 +187,17 @@ describe('saveChanges', () => {
     repository.dispose();
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('a replayed journal of one key does not undo a later save of that key', async () => {
+    const storage = buildStorage(undefined, { 'g1:journal': '{"habits":[]}' });
+    jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('removeItem failed'));
+    const { repository } = await launchRepository(storage);
+
+    repository.saveChanges({ habits: buildHabits('C') });
+    await repository.flush();
+
+    expect((await readEverything(storage.getEntries())).habits).toEqual(buildHabits('C'));
   });
 
   test('a journal that could not be removed does not undo a later save', async () => {
