@@ -9,9 +9,9 @@ function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Taps twice near the left edge of the button, whatever the first tap puts there. */
+/** Taps twice near the bottom left corner of the button, whatever the first tap puts there. */
 async function doubleTapButton(page, name) {
-  await getButton(page, name).hover({ position: { x: 24, y: 24 } });
+  await getButton(page, name).hover({ position: { x: 24, y: 36 } });
   for (const delayMs of [TAP_INTERVAL_MS, SETTLE_DURATION_MS]) {
     await page.mouse.down();
     await page.mouse.up();
@@ -60,4 +60,13 @@ test('a double tap on Add leaves the editor open', async ({ page }) => {
   await doubleTapButton(page, 'Add');
 
   await expect(page.getByRole('heading', { name: 'New habit' })).toBeVisible();
+});
+
+test('a double tap on Save stays on the Habits tab', async ({ page }) => {
+  await openPreview(page, { route: '/habits', fixture: 'sample' });
+  await getButton(page, 'Edit Stretch').click();
+
+  await doubleTapButton(page, 'Save');
+
+  await expect(page.getByRole('tab', { name: 'Habits', selected: true })).toBeVisible();
 });

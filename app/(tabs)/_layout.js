@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UndoSnackbar } from '../../components/shared/UndoSnackbar';
 import { TabBar } from '../../components/shell/TabBar';
+import { TabsTapGuard } from '../../components/shell/TabsTapGuard';
 import { BreakPromptSheet } from '../../components/today/sheets/BreakPromptSheet';
 import { Icon, Text } from '../../components/ui';
 import { fontFamilies, sizes, spacing } from '../../design';
@@ -51,6 +52,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="stats" options={createTabOptions('Stats', 'chart')} />
         <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
       </Tabs>
+      <TabsTapGuard />
       <BreakPromptSheet />
       <UndoSnackbar />
     </>
