@@ -1,5 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { createTint, durationsMs, getToneColor, sizes, spacing } from '../../design';
@@ -13,6 +18,23 @@ const PHONE_DIAMETER = 264;
 const TABLET_DIAMETER = 320;
 const STROKE_WIDTH = 14;
 const TIMING = { duration: durationsMs.slow };
+/** A tick moves the arc by less than this. Animating it would redraw the ring all day. */
+const MIN_ANIMATED_DISTANCE = 6;
+
+function useArcProps(targetOffset) {
+  const offset = useSharedValue(targetOffset);
+
+  useAnimatedReaction(
+    () => targetOffset,
+    (nextOffset, previousOffset) => {
+      const isSmallStep =
+        Math.abs(nextOffset - (previousOffset ?? nextOffset)) < MIN_ANIMATED_DISTANCE;
+      offset.set(isSmallStep ? nextOffset : withTiming(nextOffset, TIMING));
+    },
+  );
+
+  return useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
+}
 
 function getDiameter({ width, height, fontScale }) {
   if (height < SHORT_WINDOW_HEIGHT && fontScale <= 1) {
@@ -29,10 +51,7 @@ export function ProgressRing({ tone, fraction, label, caption, footer, children 
   const center = diameter / 2;
   const circleProps = { cx: center, cy: center, r: center - STROKE_WIDTH / 2, fill: 'none' };
   const circumference = 2 * Math.PI * circleProps.r;
-
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(circumference * (1 - fraction), TIMING),
-  }));
+  const arcProps = useArcProps(circumference * (1 - fraction));
 
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
