@@ -1,4 +1,5 @@
 const { advanceTime, expect, openPreview, openTab, test } = require('./support/preview');
+const { advanceTo, pressButton, startDay } = require('./support/today');
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -38,5 +39,33 @@ test.describe('in a wide window', () => {
     await page.getByRole('button', { name: 'Jump to day start' }).click();
 
     await expect.poll(() => getClockHour(page)).toBe(9);
+  });
+
+  test('"End the phase" starts the break', async ({ page }) => {
+    await openPreview(page, { fixture: 'sample' });
+    await startDay(page);
+
+    await pressButton(page, 'End the phase');
+
+    await expect(page.getByRole('dialog', { name: 'Choose a habit' })).toBeVisible();
+  });
+
+  test('Fast-forward runs a focus to its end', async ({ page }) => {
+    await openPreview(page, { fixture: 'sample' });
+    await startDay(page);
+
+    await page.getByRole('switch', { name: /^Fast-forward/ }).click();
+
+    await expect(page.getByText('Finished today')).toBeVisible({ timeout: 10000 });
+  });
+
+  test('Done on a delivered notification completes its habit', async ({ page }) => {
+    await openPreview(page, { fixture: 'sample' });
+    await startDay(page);
+    await advanceTo(page, '10:31');
+
+    await pressButton(page, /^Done, from notification/);
+
+    await expect(page.getByRole('button', { name: /10:25 break: Done$/ })).toBeVisible();
   });
 });

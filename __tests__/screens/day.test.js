@@ -24,6 +24,19 @@ test("today's list opens the day's sessions", async () => {
   expect(screen).toHavePathname(`/day/${TEST_DATE}`);
 });
 
+test('a session that was paused says for how long', async () => {
+  const app = await startDayAt('09:00', { habits: buildHabits('Stretch') });
+  await app.advanceTo('09:10');
+  await app.press('Pause');
+  await app.advanceTo('09:40');
+  await app.press('Resume');
+  await app.advanceTo('09:56');
+
+  await app.press('Go with this habit');
+
+  expect(screen.getByText(/^09:00 – 09:55\s+Paused for 30m$/)).toBeOnTheScreen();
+});
+
 test('"I stopped here" after the 14:45 break leaves 10 sessions and 250 minutes', async () => {
   const app = await openPastDay();
   await app.press('Correct the 14:20 session');

@@ -175,6 +175,15 @@ describe('controls', () => {
     expect(screen.getByText('Up next · short break at 10:06')).toBeOnTheScreen();
   });
 
+  test('the offer to undo a Skip is announced', async () => {
+    const app = await startDayAt('09:00');
+    await app.advanceTo('09:10');
+
+    await app.press('Skip');
+
+    expect(app.deviceSettings.getAnnouncements()).toContain('Focus skipped. Undo is available.');
+  });
+
   test('a phase change is announced and its seconds are not', async () => {
     const app = await startDayAt('09:00');
 

@@ -1,6 +1,8 @@
 import { memo } from 'react';
+import { MINUTE_MS } from '../../../constants/time';
 import { PHASE_LABELS, PHASE_TONES } from '../../../constants/timer';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { formatDuration } from '../../../utils/format';
 import { IconButton, ListRow, Text } from '../../ui';
 import { AnswerChip } from './AnswerChip';
 
@@ -24,13 +26,14 @@ export const SessionRow = memo(function SessionRow({
   onCorrect,
 }) {
   const formatTime = useTimeFormat();
-  const { startedAt, endsAt } = focus ?? breakPhase;
+  const { startedAt, endsAt, pausedMs } = focus ?? breakPhase;
+  const pauseLine = pausedMs >= MINUTE_MS ? `\nPaused for ${formatDuration(pausedMs)}` : '';
 
   return (
     <ListRow
       title={title}
       titleVariant="bodyStrong"
-      subtitle={`${formatTime(startedAt)} – ${formatTime(endsAt)}`}
+      subtitle={`${formatTime(startedAt)} – ${formatTime(endsAt)}${pauseLine}`}
       trailing={breakPhase && <BreakSummary date={date} phase={breakPhase} />}
       accessory={
         onCorrect && (
