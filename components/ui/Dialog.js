@@ -35,7 +35,7 @@ export function Dialog({
           onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <Card onAccessibilityEscape={onCancel} style={styles.card}>
+        <Card collapsable={false} onAccessibilityEscape={onCancel} style={styles.card}>
           <ScrollView
             alwaysBounceVertical={false}
             style={styles.scrollView}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { LARGE_FONT_SCALE, sizes, spacing } from '../../design';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** The centered, padded column of a screen. Use it as the content style of a screen's own list. */
 export const contentColumnStyle = {
@@ -18,9 +19,10 @@ export const contentColumnStyle = {
  * header and footer stay fixed; children scroll between them, 16 points apart. With scroll false,
  * children fill the space without padding, for a list that scrolls itself.
  */
-export function Screen({ header, footer, scroll = true, scrollRef, contentStyle, children }) {
+export function Screen({ header, footer, scroll = true, contentStyle, children }) {
   const { colors, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
+  const focusScrollProps = useScrollToFocusedInput();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   // With large text, a fixed header would leave a small screen little room for content.
   const isHeaderFixed = !scroll || fontScale <= LARGE_FONT_SCALE;
@@ -45,7 +47,7 @@ export function Screen({ header, footer, scroll = true, scrollRef, contentStyle,
         )}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            {...focusScrollProps}
             // Lets a hardware keyboard scroll a screen that has only text.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

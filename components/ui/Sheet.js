@@ -72,6 +72,8 @@ function SheetContent({
       role="dialog"
       aria-label={label}
       aria-hidden={isExiting}
+      // A flattened view would not receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={handleClose}
       onLayout={(event) => setHostWidth(event.nativeEvent.layout.width)}
       style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
-import { BottomSheetBackdrop, BottomSheetFooter } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetFooter, useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../design';
 import { Text } from './Text';
@@ -15,15 +16,27 @@ export function SheetFooter(footerProps) {
   return <BottomSheetFooter {...footerProps}>{footerElement}</BottomSheetFooter>;
 }
 
+/** VoiceOver activates the backdrop by tapping its center, which a tall sheet covers. */
 export function SheetBackdrop(backdropProps) {
+  const { close } = useBottomSheet();
+  const insets = useSafeAreaInsets();
+
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Close"
-      accessibilityHint="Closes the sheet"
-    />
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => close()}
+        style={{ height: insets.top + sizes.button }}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
