@@ -48,6 +48,22 @@ test.each(['schedule', 'getScheduledIds'])(
   },
 );
 
+test('a change whose schedule call applied but rejected is reverted with its setting', async () => {
+  const app = await startRun();
+  const { schedule } = app.notifier;
+  jest.spyOn(app.notifier, 'schedule').mockImplementationOnce(async (...parameters) => {
+    await schedule(...parameters);
+    throw new Error('Native call failed.');
+  });
+  app.actions.updateSettings({ soundOn: false });
+  await flushAsyncWork();
+
+  app.actions.updateSettings({ soundOn: true });
+  await flushAsyncWork();
+
+  expect(app.notifier.getScheduledNotifications()[0].options.sound).toBe(true);
+});
+
 test('a notifier that never settles does not delay the timer', async () => {
   const app = await startStore();
   jest.spyOn(app.notifier, 'schedule').mockReturnValue(new Promise(() => {}));
