@@ -64,7 +64,7 @@ export function HabitHistory({ habit, canEdit }) {
       <Text variant="label" tone="secondary" align="center">
         {history.totalCount === 0
           ? 'No completions yet. Tap a day to add one, or wait for your next break.'
-          : 'Tap a day to add or remove it. A day done in a break opens its sessions.'}
+          : 'Tap a day to tick or untick it. If you did the habit in a break, that day’s sessions open.'}
       </Text>
     </Screen>
   );

@@ -14,7 +14,7 @@ function getCaption({ settings, devicePreferences }, nowMs) {
   if (nowMs < startMs) {
     return `Starts at ${formatTime(startMs, devicePreferences.uses24HourClock)}`;
   }
-  return nowMs < endMs ? 'No full session fits' : 'Your day is over';
+  return nowMs < endMs ? 'Too late for a session' : 'Your day is over';
 }
 
 /** Today when it has no run and none can start. */

@@ -1,7 +1,11 @@
 const { expect } = require('./preview');
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+async function pressButton(page, name) {
+  const button = page.getByRole('button', { name, exact: typeof name === 'string' });
+  await button.waitFor();
+  // Playwright would retry a covered click at other scroll positions, which shifts screenshots.
+  await expect(button.page().getByTestId('double-tap-guard')).toHaveCount(0);
+  await button.click();
 }
 
 /** Moves the preview clock to timeOfDay ("HH:mm" or "HH:mm:ss") on its current date. */
