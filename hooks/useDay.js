@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../context/StoreContext';
 import { createEmptyDay } from '../domain/days';
+import { useFocusedValue } from './useFocusedValue';
 
 /** Returns the records of date, which are empty until it is loaded. */
 export function useDay(date) {
-  const day = useAppStore((state) => state.days[date]);
+  const day = useFocusedValue((state) => state.days[date]);
 
   return useMemo(() => day ?? createEmptyDay(date), [day, date]);
 }

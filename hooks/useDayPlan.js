@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { MINUTE_MS } from '../constants/time';
-import { useAppStore } from '../context/StoreContext';
 import { projectRemainingPhases } from '../domain/timer/projection';
-import { useTimedValue } from './useTimedValue';
+import { useFocusedValue } from './useFocusedValue';
 
 function selectTimerState({ settings, habits, timer, days }) {
   return { settings, habits, timer, days };
@@ -16,8 +15,8 @@ function getNextWholeMinuteMs(_state, nowMs) {
 
 /** Returns the projected rest of the day, updated once a minute. */
 export function useDayPlan() {
-  const timerState = useAppStore(useShallow(selectTimerState));
-  const minuteMs = useTimedValue(getNextWholeMinuteMs);
+  const timerState = useFocusedValue(useShallow(selectTimerState));
+  const minuteMs = useFocusedValue(getNextWholeMinuteMs);
 
   const remainingPhases = useMemo(
     () => projectRemainingPhases(timerState, minuteMs),

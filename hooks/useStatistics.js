@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { useStoreApi } from '../context/StoreContext';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { calculateStatistics } from '../domain/stats/statistics';
+import { useFocusedValue } from './useFocusedValue';
 
 function selectSource(state) {
   return {
@@ -15,28 +14,9 @@ function selectSource(state) {
   };
 }
 
-/** A hidden tab stays mounted, so the subscription lasts only while the screen is focused. */
-function useSourceWhileFocused() {
-  const store = useStoreApi();
-  const [source, setSource] = useState(() => selectSource(store.getState()));
-
-  useFocusEffect(
-    useCallback(() => {
-      function updateSource() {
-        const nextSource = selectSource(store.getState());
-        setSource((current) => (shallow(current, nextSource) ? current : nextSource));
-      }
-      updateSource();
-      return store.subscribe(updateSource);
-    }, [store]),
-  );
-
-  return source;
-}
-
 /** Returns the result of calculateStatistics, null until the summaries load, and its source. */
 export function useStatistics({ range, habitId, category }) {
-  const source = useSourceWhileFocused();
+  const source = useFocusedValue(useShallow(selectSource));
   const statistics = useMemo(
     () =>
       source.areSummariesLoaded ? calculateStatistics(source, { range, habitId, category }) : null,

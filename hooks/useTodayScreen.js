@@ -5,7 +5,7 @@ import { useAppStore } from '../context/StoreContext';
 import { getDayStatus, getDisplayedDate } from '../domain/timer/dayStatus';
 import { isCountingDown } from '../domain/timer/openRun';
 import { useDay } from './useDay';
-import { useTimedValue } from './useTimedValue';
+import { useFocusedValue } from './useFocusedValue';
 
 function useKeepScreenOn() {
   const { deviceSettings } = useServices();
@@ -25,5 +25,5 @@ function useKeepScreenOn() {
 export function useTodayScreen() {
   useKeepScreenOn();
 
-  return { status: useTimedValue(getDayStatus), day: useDay(useTimedValue(getDisplayedDate)) };
+  return { status: useFocusedValue(getDayStatus), day: useDay(useFocusedValue(getDisplayedDate)) };
 }

@@ -4,7 +4,7 @@ import { useAppStore } from '../../context/StoreContext';
 import { formatCyclePosition } from '../../domain/timer/cycle';
 import { getCurrentPhase } from '../../domain/timer/openRun';
 import { getPlannedMs, getRemainingMs, isFocus } from '../../domain/timer/phases';
-import { useTimedValue } from '../../hooks/useTimedValue';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { formatCountdown } from '../../utils/format';
 import { Text } from '../ui';
 import { CycleIndicator } from './CycleIndicator';
@@ -36,7 +36,7 @@ function describeRun(timer, phase) {
 export function Countdown({ idleCaption }) {
   const timer = useAppStore((state) => state.timer);
   const phase = useAppStore(getCurrentPhase);
-  const displayedMs = useTimedValue(getDisplayedMs);
+  const displayedMs = useFocusedValue(getDisplayedMs);
   const figure = (
     <Text role="timer" variant="countdown">
       {formatCountdown(displayedMs)}

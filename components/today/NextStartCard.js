@@ -1,7 +1,7 @@
 import { useAppStore } from '../../context/StoreContext';
 import { getDayWindow, getNextStartMs } from '../../domain/timer/dayWindow';
 import { projectFullDay } from '../../domain/timer/projection';
-import { useTimedValue } from '../../hooks/useTimedValue';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { toDateKey } from '../../utils/dateKeys';
 import { formatRelativeDate } from '../../utils/format';
@@ -12,7 +12,7 @@ export function NextStartCard({ finishedDay }) {
   const formatTime = useTimeFormat();
   const settings = useAppStore((state) => state.settings);
   const todayKey = useAppStore((state) => state.todayKey);
-  const nextStartMs = useTimedValue((state, nowMs) => getNextStartMs(state.settings, nowMs));
+  const nextStartMs = useFocusedValue((state, nowMs) => getNextStartMs(state.settings, nowMs));
   const nextDate = toDateKey(nextStartMs);
 
   return (

@@ -1,5 +1,5 @@
 import { getDayWindow } from '../../domain/timer/dayWindow';
-import { useTimedValue } from '../../hooks/useTimedValue';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { getWeekday, toDateKey } from '../../utils/dateKeys';
 import { formatTime } from '../../utils/format';
 import { Countdown } from './Countdown';
@@ -21,7 +21,7 @@ function getCaption({ settings, devicePreferences }, nowMs) {
 export function OutsideWindow() {
   return (
     <>
-      <Countdown idleCaption={useTimedValue(getCaption)} />
+      <Countdown idleCaption={useFocusedValue(getCaption)} />
       <NextStartCard />
     </>
   );

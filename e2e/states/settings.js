@@ -47,9 +47,11 @@ async function failBackup(page) {
 
 async function causeRenderError(page) {
   await page.evaluate(() => {
-    globalThis.previewServices.deviceSettings.getAppVersion = () => {
-      throw new Error('getAppVersion failed.');
-    };
+    Object.defineProperty(globalThis.previewServices.deviceSettings, 'hasVibrationControl', {
+      get() {
+        throw new Error('Reading hasVibrationControl failed.');
+      },
+    });
   });
   await openTab(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

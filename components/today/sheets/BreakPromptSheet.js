@@ -5,7 +5,7 @@ import { useActions, useAppStore } from '../../../context/StoreContext';
 import { createBreakReference, getBreakPrompt } from '../../../domain/habits/breakHabit';
 import { getDisplayedDate } from '../../../domain/timer/dayStatus';
 import { useDay } from '../../../hooks/useDay';
-import { useTimedValue } from '../../../hooks/useTimedValue';
+import { useFocusedValue } from '../../../hooks/useFocusedValue';
 import { AnswerSheet } from './AnswerSheet';
 import { ChooseHabitSheet } from './ChooseHabitSheet';
 
@@ -13,7 +13,7 @@ import { ChooseHabitSheet } from './ChooseHabitSheet';
 export function BreakPromptSheet() {
   const { dismissBreakPrompt } = useActions();
   const isFocused = useIsFocused();
-  const date = useTimedValue(getDisplayedDate);
+  const date = useFocusedValue(getDisplayedDate);
   const habits = useAppStore((state) => state.habits);
   const duePrompt = getBreakPrompt(useDay(date), habits);
   // An answered prompt is no longer due, but its sheet stays until the check animation ends.

@@ -3,16 +3,16 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useStoreApi } from '../context/StoreContext';
 
 /**
- * Returns getValue(state, nowMs), which must be a primitive, and re-renders only when it changes.
- * A screen that is not focused receives no ticks.
+ * Returns getValue(state, nowMs), which must be a primitive or a stable reference, and re-renders
+ * when it changes. A hidden screen stays mounted, so the subscription lasts only while it is focused.
  */
-export function useTimedValue(getValue) {
+export function useFocusedValue(getValue) {
   const store = useStoreApi();
   const isFocused = useIsFocused();
 
   const subscribe = useCallback(
     (onChange) => {
-      const sources = isFocused ? [store, store.timeStore] : [store];
+      const sources = isFocused ? [store, store.timeStore] : [];
       const unsubscribeFunctions = sources.map((source) => source.subscribe(onChange));
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },
