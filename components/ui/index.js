@@ -3,6 +3,7 @@ export { BrandMark } from './BrandMark';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
+export { CardHeading } from './CardHeading';
 export { Chip } from './Chip';
 export { Deferred } from './Deferred';
 export { Dialog } from './Dialog';
