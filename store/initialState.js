@@ -42,7 +42,6 @@ export function createInitialState(services) {
     hasSaveFailed: false,
     todayKey: toDateKey(services.clock.getNowMs()),
     devicePreferences: readDevicePreferences(services),
-    isAppActive: services.appLifecycle.isActive(),
     /** null until it has been read. */
     permission: null,
     /** The topic of a tapped notification whose screen has not been opened yet. */

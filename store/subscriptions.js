@@ -39,7 +39,7 @@ function subscribeToResponses({ store, services }, actions) {
 }
 
 function subscribeToAppLifecycle(context, actions) {
-  const { store, repository, services, syncNotifications } = context;
+  const { repository, services, syncNotifications } = context;
   const ticker = createTicker(context);
 
   async function enterForeground() {
@@ -49,7 +49,6 @@ function subscribeToAppLifecycle(context, actions) {
   }
 
   function handleActiveChange(isAppActive) {
-    store.setState({ isAppActive });
     if (isAppActive) {
       enterForeground();
     } else {

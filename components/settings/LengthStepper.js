@@ -5,14 +5,14 @@ import { radii, spacing } from '../../design';
 import { IconButton, ListRow } from '../ui';
 import { MinutesInput } from './MinutesInput';
 
-const LARGE_FONT_SCALE = 1.1;
+const MAX_INLINE_FONT_SCALE = 1.1;
 
 /** A row that sets minutes within limits, typed or by stepMinutes. tone is its phase's color. */
 export function LengthStepper({ title, tone, minutes, stepMinutes, limits, onChange }) {
   const { colors, fontScale } = useTheme();
   const { deviceSettings } = useServices();
   const { min, max } = limits;
-  const isLargeText = fontScale > LARGE_FONT_SCALE;
+  const isLargeText = fontScale > MAX_INLINE_FONT_SCALE;
 
   function changeMinutes(requestedMinutes) {
     const nextMinutes = Math.min(Math.max(requestedMinutes, min), max);

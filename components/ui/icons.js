@@ -16,14 +16,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Coffee from 'lucide-react-native/icons/coffee';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import File from 'lucide-react-native/icons/file';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flame from 'lucide-react-native/icons/flame';
 import Folder from 'lucide-react-native/icons/folder';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
@@ -39,7 +37,6 @@ import Share from 'lucide-react-native/icons/share';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sprout from 'lucide-react-native/icons/sprout';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import Timer from 'lucide-react-native/icons/timer';
@@ -67,14 +64,12 @@ export const ICONS = {
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   clock: Clock,
-  coffee: Coffee,
   download: Download,
   ellipsis: Ellipsis,
   file: File,
   'file-spreadsheet': FileSpreadsheet,
   flame: Flame,
   folder: Folder,
-  'grip-vertical': GripVertical,
   history: History,
   hourglass: Hourglass,
   info: Info,
@@ -90,7 +85,6 @@ export const ICONS = {
   'skip-forward': SkipForward,
   smartphone: Smartphone,
   sprout: Sprout,
-  'sun-moon': SunMoon,
   sunrise: Sunrise,
   sunset: Sunset,
   timer: Timer,
