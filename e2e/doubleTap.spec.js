@@ -1,13 +1,9 @@
-const { expect, openPreview, test } = require('./support/preview');
+const { expect, getButton, openPreview, test } = require('./support/preview');
 const { advanceTo, startDay } = require('./support/today');
 
 const TAP_INTERVAL_MS = 100;
 /** Long enough for a wrongly accepted second tap to take effect. */
 const SETTLE_DURATION_MS = 700;
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Taps twice near the bottom left corner of the button, whatever the first tap puts there. */
 async function doubleTapButton(page, name) {

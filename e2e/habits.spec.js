@@ -1,14 +1,10 @@
 const { LONG_PRESS_MS, moveRow, swipeRow } = require('./support/habits');
 const { completeOnboarding } = require('./support/onboarding');
-const { advanceTime, expect, openPreview, openTab, test } = require('./support/preview');
+const { advanceTime, expect, getButton, openPreview, openTab, test } = require('./support/preview');
 
 const FOCUS_DURATION_MS = 25 * 60 * 1000;
 const ROW_PITCH = 84;
 const STARTER_NAMES = ['Drink water', 'Stretch', 'Rest your eyes'];
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getRowNames(page) {
   return page.getByRole('button', { name: /^Edit / });

@@ -1,4 +1,4 @@
-const { chooseBackup, saveBackup } = require('./support/backup');
+const { deleteAndRestoreData } = require('./support/backup');
 const { expect, openPreview, openTab, test } = require('./support/preview');
 const { pressButton } = require('./support/today');
 
@@ -17,15 +17,8 @@ test('backup, Delete all data and restore give identical statistics', async ({ p
   await openPreview(page, { fixture: 'one-year', time: '2027-01-11T08:00' });
   const expectedStats = await readStats(page);
   await openTab(page, 'Settings');
-  const backupPath = await saveBackup(page);
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Delete all data');
-  await pressButton(page, 'Delete everything');
-  await expect(page.getByText('No account. Nothing is collected.')).toBeVisible();
 
-  await chooseBackup(page, backupPath);
-  await pressButton(page, 'Restore this backup');
-  await pressButton(page, 'Go to Today');
+  await deleteAndRestoreData(page);
 
   expect(await readStats(page)).toEqual(expectedStats);
 });

@@ -1,4 +1,4 @@
-const { chooseBackup, saveBackup } = require('./support/backup');
+const { deleteAndRestoreData } = require('./support/backup');
 const { swipeRow } = require('./support/habits');
 const { completeOnboarding } = require('./support/onboarding');
 const { advanceTime, expect, openPreview, openTab, test } = require('./support/preview');
@@ -72,18 +72,6 @@ async function deleteHabit(page) {
   await pressButton(page, 'Delete');
 }
 
-async function restoreFromNewBackup(page) {
-  await openTab(page, 'Settings');
-  const backupPath = await saveBackup(page);
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Delete all data');
-  await pressButton(page, 'Delete everything');
-  await expect(page.getByText('No account. Nothing is collected.')).toBeVisible();
-  await chooseBackup(page, backupPath);
-  await pressButton(page, 'Restore this backup');
-  await pressButton(page, 'Go to Today');
-}
-
 test('the statistics of an irregular week are the sums of its days', async ({ page }) => {
   test.slow();
   await setUpWithDeniedPermission(page);
@@ -93,7 +81,8 @@ test('the statistics of an irregular week are the sums of its days', async ({ pa
   await runShortDayWithSkip(page); // 1 session, 50 minutes
   await runDayWithReload(page); // 13 sessions, 325 minutes
   await deleteHabit(page);
-  await restoreFromNewBackup(page);
+  await openTab(page, 'Settings');
+  await deleteAndRestoreData(page);
 
   await openTab(page, 'Stats');
 

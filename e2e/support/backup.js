@@ -1,3 +1,4 @@
+const { expect } = require('./preview');
 const { pressButton } = require('./today');
 
 /** From Settings, saves a backup and stays on the result. Returns the path of the file. */
@@ -16,4 +17,16 @@ async function chooseBackup(page, file) {
   await (await fileChooserEvent).setFiles(file);
 }
 
-module.exports = { chooseBackup, saveBackup };
+/** From Settings, saves a backup, deletes all data, restores the backup and opens Today. */
+async function deleteAndRestoreData(page) {
+  const backupPath = await saveBackup(page);
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete everything');
+  await expect(page.getByText('No account. Nothing is collected.')).toBeVisible();
+  await chooseBackup(page, backupPath);
+  await pressButton(page, 'Restore this backup');
+  await pressButton(page, 'Go to Today');
+}
+
+module.exports = { chooseBackup, deleteAndRestoreData, saveBackup };

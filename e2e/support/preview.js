@@ -41,6 +41,10 @@ function getScheduledNotifications(page) {
   return page.evaluate(() => globalThis.previewServices.notifier.getScheduledNotifications());
 }
 
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
 function openTab(page, title) {
   return page.getByRole('tab', { name: title }).click();
 }
@@ -52,6 +56,7 @@ function scrollTo(locator) {
 module.exports = {
   advanceTime,
   expect,
+  getButton,
   getScheduledNotifications,
   openPreview,
   openTab,

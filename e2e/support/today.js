@@ -1,7 +1,7 @@
-const { expect } = require('./preview');
+const { expect, getButton } = require('./preview');
 
 async function pressButton(page, name) {
-  const button = page.getByRole('button', { name, exact: typeof name === 'string' });
+  const button = getButton(page, name);
   await button.waitFor();
   // Playwright would retry a covered click at other scroll positions, which shifts screenshots.
   await expect(button.page().getByTestId('double-tap-guard')).toHaveCount(0);
